@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+function resolveDirectory(relativePath: string): string {
+  return fileURLToPath(new URL(relativePath, import.meta.url));
+}
+
+export default defineConfig({
+  resolve: {
+    alias: {
+      '@': resolveDirectory('src'),
+      '@dev': resolveDirectory('dev'),
+      '@test': resolveDirectory('test'),
+    },
+  },
+  test: {
+    include: ['{src,server,dev,test}/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
