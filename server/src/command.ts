@@ -1,0 +1,10 @@
+/** A failure that the operator can correct from its message alone. */
+export class OperatorError extends Error {}
+
+/** Runs the body of a command-line entry point, and exits with status 1 if it fails. */
+export function runCommand(main: () => Promise<void>): void {
+  main().catch((error: unknown) => {
+    console.error(error instanceof OperatorError ? error.message : error);
+    process.exit(1);
+  });
+}

@@ -1,0 +1,11 @@
+import { registerApi } from './api';
+import { runCommand } from './command';
+import { createHttpServer, serveUntilSignal } from './http/http-server';
+import { parseSettings } from './settings';
+
+runCommand(async () => {
+  const settings = parseSettings(process.env);
+  const app = createHttpServer(settings);
+  await registerApi(app, { settings });
+  await serveUntilSignal(app, settings);
+});
