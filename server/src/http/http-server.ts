@@ -1,5 +1,3 @@
-import { setInterval, setTimeout } from 'node:timers';
-
 import { fastify, type FastifyInstance, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -40,9 +38,11 @@ export async function serveUntilSignal(app: FastifyInstance, settings: Settings)
   async function shutDown(): Promise<void> {
     app.log.info('shutting down');
     // A keep-alive connection whose request finishes after close() would otherwise stay open.
-    setInterval(() => app.server.closeIdleConnections(), 100).unref();
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+    const idleTimer = setInterval(() => app.server.closeIdleConnections(), 100);
+    const deadlineTimer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await app.close();
+    clearInterval(idleTimer);
+    clearTimeout(deadlineTimer);
   }
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
   await app.listen({ host: settings.HOST, port: settings.PORT });
