@@ -1,0 +1,14 @@
+import * as Linking from 'expo-linking';
+import { Share } from 'react-native';
+
+import type { ExternalApps } from '@/ports/external-apps';
+
+export const externalApps: ExternalApps = {
+  async openUrl(url) {
+    await Linking.openURL(url);
+  },
+  openSystemSettings: () => Linking.openSettings(),
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+};
