@@ -1,0 +1,55 @@
+import { and, eq, gt, gte, inArray, lte, ne, type SQL } from 'drizzle-orm';
+
+import type { Booking } from '@/lib/booking';
+import type { CalendarDate, DateRange } from '@/lib/calendar-date';
+
+import { bookings } from './schema/bookings';
+
+/** A condition on the `bookings` table alone. Undefined matches every booking. */
+export type BookingCondition = SQL | undefined;
+
+export function matchAll(...conditions: BookingCondition[]): BookingCondition {
+  return and(...conditions);
+}
+
+export function matchBookingIds(ids: string[]): BookingCondition {
+  return inArray(bookings.id, ids);
+}
+
+export function matchVenue(venueId: string): BookingCondition {
+  return eq(bookings.venueId, venueId);
+}
+
+export function matchDateRange({ startDate, endDate }: DateRange): BookingCondition {
+  return and(gte(bookings.date, startDate), lte(bookings.date, endDate));
+}
+
+export function matchDatedBy(latestDate: CalendarDate): BookingCondition {
+  return lte(bookings.date, latestDate);
+}
+
+export function matchOpen(): BookingCondition {
+  return eq(bookings.status, 'booked');
+}
+
+export function matchNotCancelled(): BookingCondition {
+  return ne(bookings.status, 'cancelled');
+}
+
+export function matchUpcoming(nowMs: number): BookingCondition {
+  return and(matchOpen(), gt(bookings.endsAtMs, nowMs));
+}
+
+export function matchEndedButOpen(nowMs: number): BookingCondition {
+  return and(matchOpen(), lte(bookings.endsAtMs, nowMs));
+}
+
+export function matchDefaultCommission(): BookingCondition {
+  return and(matchOpen(), eq(bookings.hasCommissionOverride, false));
+}
+
+/** The open bookings that follow `booking` in its series. */
+export function matchLaterInSeries(booking: Booking): BookingCondition {
+  if (booking.seriesId === null) return matchBookingIds([]);
+  return and(eq(bookings.seriesId, booking.seriesId), gt(bookings.date, booking.date), matchOpen());
+}

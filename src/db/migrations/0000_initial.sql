@@ -1,0 +1,181 @@
+CREATE TABLE `bookings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`venue_id` text NOT NULL,
+	`title` text NOT NULL,
+	`client_name` text NOT NULL,
+	`notes` text NOT NULL,
+	`date` text NOT NULL,
+	`arrival_time` text,
+	`start_time` text,
+	`end_time` text,
+	`time_zone` text NOT NULL,
+	`arrives_at_ms` integer,
+	`starts_at_ms` integer NOT NULL,
+	`ends_at_ms` integer NOT NULL,
+	`pay_cents` integer NOT NULL,
+	`type` text NOT NULL,
+	`band_id` text,
+	`is_split_evenly` integer NOT NULL,
+	`commission_basis_points` integer NOT NULL,
+	`has_commission_override` integer NOT NULL,
+	`outdoor_override` integer,
+	`status` text NOT NULL,
+	`series_id` text,
+	`reminder_kinds` text NOT NULL,
+	`calendar_id` text,
+	`calendar_fields` text NOT NULL,
+	`search_text` text NOT NULL,
+	FOREIGN KEY (`venue_id`) REFERENCES `venues`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`band_id`) REFERENCES `bands`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `bookings_by_date` ON `bookings` (`date`,`starts_at_ms`);--> statement-breakpoint
+CREATE INDEX `bookings_by_status` ON `bookings` (`status`,`date`,`starts_at_ms`);--> statement-breakpoint
+CREATE INDEX `bookings_by_venue` ON `bookings` (`venue_id`,`status`,`date`);--> statement-breakpoint
+CREATE INDEX `bookings_by_series` ON `bookings` (`series_id`);--> statement-breakpoint
+CREATE TABLE `cuts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`booking_id` text NOT NULL,
+	`person_id` text NOT NULL,
+	`share_basis_points` integer NOT NULL,
+	`amount_cents` integer NOT NULL,
+	`is_manual` integer NOT NULL,
+	`sort_index` integer NOT NULL,
+	FOREIGN KEY (`booking_id`) REFERENCES `bookings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `cuts_by_booking` ON `cuts` (`booking_id`,`person_id`);--> statement-breakpoint
+CREATE INDEX `cuts_by_person` ON `cuts` (`person_id`);--> statement-breakpoint
+CREATE TABLE `invoices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`booking_id` text NOT NULL,
+	`number` text NOT NULL,
+	`issue_date` text NOT NULL,
+	`due_date` text NOT NULL,
+	`status` text NOT NULL,
+	`reminder_date` text,
+	FOREIGN KEY (`booking_id`) REFERENCES `bookings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `invoices_number_unique` ON `invoices` (`number`);--> statement-breakpoint
+CREATE INDEX `invoices_by_booking` ON `invoices` (`booking_id`);--> statement-breakpoint
+CREATE TABLE `booking_payments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`amount_cents` integer NOT NULL,
+	`method` text NOT NULL,
+	`booking_id` text NOT NULL,
+	FOREIGN KEY (`booking_id`) REFERENCES `bookings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `booking_payments_by_booking` ON `booking_payments` (`booking_id`,`amount_cents`);--> statement-breakpoint
+CREATE INDEX `booking_payments_by_date` ON `booking_payments` (`date`);--> statement-breakpoint
+CREATE TABLE `cut_payments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`amount_cents` integer NOT NULL,
+	`method` text NOT NULL,
+	`cut_id` text NOT NULL,
+	FOREIGN KEY (`cut_id`) REFERENCES `cuts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `cut_payments_by_cut` ON `cut_payments` (`cut_id`,`amount_cents`);--> statement-breakpoint
+CREATE INDEX `cut_payments_by_date` ON `cut_payments` (`date`);--> statement-breakpoint
+CREATE TABLE `money_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`date` text NOT NULL,
+	`booking_id` text,
+	`band_id` text,
+	`amount_cents` integer NOT NULL,
+	`share_numerator` integer NOT NULL,
+	`share_denominator` integer NOT NULL,
+	`category` text,
+	`vendor` text NOT NULL,
+	`note` text NOT NULL,
+	`distance_miles` real NOT NULL,
+	`is_round_trip` integer NOT NULL,
+	`destination` text NOT NULL,
+	`receipt_photo_id` text,
+	`is_automatic` integer NOT NULL,
+	`search_text` text NOT NULL,
+	FOREIGN KEY (`booking_id`) REFERENCES `bookings`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`band_id`) REFERENCES `bands`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `money_entries_by_date` ON `money_entries` (`date`);--> statement-breakpoint
+CREATE INDEX `money_entries_by_kind` ON `money_entries` (`kind`,`date`);--> statement-breakpoint
+CREATE INDEX `money_entries_by_booking` ON `money_entries` (`booking_id`);--> statement-breakpoint
+CREATE TABLE `band_members` (
+	`band_id` text NOT NULL,
+	`person_id` text NOT NULL,
+	`share_basis_points` integer NOT NULL,
+	`sort_index` integer NOT NULL,
+	PRIMARY KEY(`band_id`, `person_id`),
+	FOREIGN KEY (`band_id`) REFERENCES `bands`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `bands` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`is_split_evenly` integer NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `people` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`phone` text NOT NULL,
+	`email` text NOT NULL,
+	`is_archived` integer NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `people_by_name` ON `people` (`is_archived`,`search_text`);--> statement-breakpoint
+CREATE TABLE `contacts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`venue_id` text NOT NULL,
+	`name` text NOT NULL,
+	`role` text NOT NULL,
+	`phone` text NOT NULL,
+	`email` text NOT NULL,
+	`search_text` text NOT NULL,
+	FOREIGN KEY (`venue_id`) REFERENCES `venues`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `contacts_by_venue` ON `contacts` (`venue_id`);--> statement-breakpoint
+CREATE TABLE `outreach_logs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`venue_id` text NOT NULL,
+	`date` text NOT NULL,
+	`method` text NOT NULL,
+	`note` text NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	FOREIGN KEY (`venue_id`) REFERENCES `venues`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `outreach_logs_by_venue` ON `outreach_logs` (`venue_id`,`date`);--> statement-breakpoint
+CREATE TABLE `venues` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`address` text NOT NULL,
+	`latitude` real,
+	`longitude` real,
+	`time_zone` text,
+	`is_outdoor` integer NOT NULL,
+	`status` text NOT NULL,
+	`typical_pay_cents` integer,
+	`last_outreach_date` text,
+	`outreach_reminder_date` text,
+	`notes` text NOT NULL,
+	`is_archived` integer NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `venues_by_name` ON `venues` (`is_archived`,`search_text`);--> statement-breakpoint
+CREATE INDEX `venues_by_status` ON `venues` (`is_archived`,`status`,`search_text`);--> statement-breakpoint
+CREATE INDEX `venues_by_outreach` ON `venues` (`is_archived`,`last_outreach_date`);--> statement-breakpoint
+CREATE INDEX `venues_by_reminder` ON `venues` (`is_archived`,`outreach_reminder_date`);
