@@ -1,0 +1,120 @@
+import { selectBand } from '@/db/bands';
+import {
+  matchAll,
+  matchDatedBy,
+  matchDateRange,
+  matchNotCancelled,
+  matchVenue,
+} from '@/db/booking-conditions';
+import { selectBookingDetail } from '@/db/booking-details';
+import { selectBookingSummaries } from '@/db/bookings';
+import type { Db } from '@/db/database';
+import { selectRecentlyBookedVenues, selectVenue } from '@/db/venues';
+import type { BookingSummary } from '@/lib/booking';
+import {
+  type BookingFormValues,
+  EMPTY_BOOKING_FORM,
+  getRebookingFormValues,
+  type VenueDefaults,
+} from '@/lib/booking-form';
+import { areBookingsOverlapping, type BookingTimes, calculateInstants } from '@/lib/booking-times';
+import { type CalendarDate, shiftDate } from '@/lib/calendar-date';
+import { dateField } from '@/lib/fields';
+import { formatAmountInput } from '@/lib/money';
+import type { Venue } from '@/lib/venue';
+
+import { getToday, type ServiceContext } from '../context';
+
+/** The latest booking up to today, else the earliest one after it. */
+async function loadLastBooking(
+  db: Db,
+  venueId: string,
+  today: CalendarDate,
+): Promise<BookingSummary | undefined> {
+  const page = { offset: 0, limit: 1 };
+  const isAtVenue = matchAll(matchVenue(venueId), matchNotCancelled());
+  const [played] = await selectBookingSummaries(db, matchAll(isAtVenue, matchDatedBy(today)), {
+    isNewestFirst: true,
+    page,
+  });
+  return played ?? (await selectBookingSummaries(db, isAtVenue, { page }))[0];
+}
+
+export async function getVenueDefaults(context: ServiceContext, venue: Venue): Promise<VenueDefaults> {
+  const booking = await context.database.runQuery((db) => loadLastBooking(db, venue.id, getToday(context)));
+  return {
+    arrivalTime: booking?.arrivalTime ?? null,
+    startTime: booking?.startTime ?? null,
+    endTime: booking?.endTime ?? null,
+    payCents: formatAmountInput(booking?.payCents || venue.typicalPayCents),
+    sourceDate: booking?.date ?? null,
+  };
+}
+
+/** The route parameters of a new booking. */
+export type BookingDraftSource = {
+  /** The booking to book again. */
+  sourceBookingId?: string;
+  venueId?: string;
+  date?: CalendarDate;
+};
+
+export interface BookingDraft {
+  values: BookingFormValues;
+  venueDefaults: VenueDefaults | null;
+}
+
+function loadRebookingValues({ database }: ServiceContext, bookingId: string) {
+  return database.runQuery(async (db) => {
+    const booking = await selectBookingDetail(db, bookingId);
+    return (
+      booking && getRebookingFormValues(booking, booking.bandId ? await selectBand(db, booking.bandId) : null)
+    );
+  });
+}
+
+/** Returns the values that a new booking's form opens with, or null when the source booking is gone. */
+export async function getBookingDraft(
+  context: ServiceContext,
+  source: BookingDraftSource,
+): Promise<BookingDraft | null> {
+  const { sourceBookingId, venueId } = source;
+  if (sourceBookingId) {
+    const values = await loadRebookingValues(context, sourceBookingId);
+    return values && { values, venueDefaults: null };
+  }
+
+  const values = { ...EMPTY_BOOKING_FORM, date: dateField.catch('').parse(source.date) };
+  const venue = venueId ? await context.database.runQuery((db) => selectVenue(db, venueId)) : null;
+  if (!venue) return { values, venueDefaults: null };
+
+  const venueDefaults = await getVenueDefaults(context, venue);
+  const { sourceDate, ...defaultValues } = venueDefaults;
+  return { values: { ...values, ...defaultValues, venueId: venue.id }, venueDefaults };
+}
+
+export function listRecentVenues(context: ServiceContext) {
+  return context.database.runQuery((db) => selectRecentlyBookedVenues(db, shiftDate(getToday(context), 30)));
+}
+
+interface BookingSlot extends Omit<BookingTimes, 'timeZone'> {
+  venueId: string;
+  /** The booking that is being edited. */
+  bookingId?: string;
+}
+
+export async function listOverlappingBookings({ database, ports }: ServiceContext, slot: BookingSlot) {
+  if (slot.date === '') return [];
+  return database.runQuery(async (db) => {
+    const venue = await selectVenue(db, slot.venueId);
+    const times = { ...slot, timeZone: venue?.timeZone ?? ports.device.getTimeZone() };
+    const candidate = { ...times, ...calculateInstants(times) };
+    // Two days cover an overnight booking in a distant time zone.
+    const nearbyRange = { startDate: shiftDate(slot.date, -2), endDate: shiftDate(slot.date, 2) };
+    const nearby = await selectBookingSummaries(
+      db,
+      matchAll(matchDateRange(nearbyRange), matchNotCancelled()),
+    );
+    return nearby.filter((other) => other.id !== slot.bookingId && areBookingsOverlapping(candidate, other));
+  });
+}
