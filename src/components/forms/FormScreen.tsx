@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../Button';
+import { Screen } from '../screen/Screen';
+import { ScreenHeader } from '../screen/ScreenHeader';
+import { ScrollBody } from '../screen/ScrollBody';
+
+interface FormScreenProps {
+  title: string;
+  form: { submitForm: () => void; isSaving: boolean };
+  submitLabel: string;
+  /** Displayed beside the submit button. */
+  summary?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormScreen({ title, form, submitLabel, summary, children }: FormScreenProps) {
+  return (
+    <Screen
+      header={<ScreenHeader title={title} isModal />}
+      footer={
+        <>
+          {summary}
+          <Button label={submitLabel} isFlexible isBusy={form.isSaving} onPress={form.submitForm} />
+        </>
+      }
+    >
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
+import type { FieldProps } from './field-props';
+
+type SwitchFieldProps<Values extends FieldValues, Input> = FieldProps<Values, Input> &
+  Pick<SwitchRowProps, 'icon' | 'iconColor'>;
+
+/** A row for a `RowGroup`. */
+export function SwitchField<Values extends FieldValues, Input>({
+  control,
+  name,
+  label,
+  hint,
+  ...iconProps
+}: SwitchFieldProps<Values, Input>) {
+  const { field } = useController({ control, name });
+  return (
+    <SwitchRow title={label} subtitle={hint} isOn={field.value} onChange={field.onChange} {...iconProps} />
+  );
+}

@@ -1,0 +1,71 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
+
+import { spacing } from '@/theme';
+
+import { Column } from '../Flex';
+import { useBodyPadding } from '../screen/use-body-padding';
+import { Text } from '../Text';
+import { SheetFrame, type SheetFrameProps } from './SheetFrame';
+
+export const useOpenSheetStore = create(() => ({ openSheetCount: 0 }));
+
+function changeOpenSheetCount(step: number) {
+  useOpenSheetStore.setState((state) => ({ openSheetCount: state.openSheetCount + step }));
+}
+
+function useAndroidBack(onBack: () => void) {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}
+
+interface SheetProps extends Omit<SheetFrameProps, 'isFullHeight'> {
+  title: string;
+}
+
+/** A bottom sheet above everything, open for as long as it is mounted. Text entry belongs on a route. */
+export function Sheet({ title, isDraggable, onClose, children }: SheetProps) {
+  useAndroidBack(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    changeOpenSheetCount(1);
+    return () => changeOpenSheetCount(-1);
+  }, []);
+
+  const sheet = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <SheetFrame isDraggable={isDraggable} onClose={onClose}>
+        <BottomSheetScrollView>
+          <Column gap="md" style={[useBodyPadding(), styles.content]}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
+      </SheetFrame>
+    </View>
+  );
+  // On iOS, modal routes are view controllers above the root view, and only a window overlay covers them.
+  return <Portal>{Platform.OS === 'ios' ? <FullWindowOverlay>{sheet}</FullWindowOverlay> : sheet}</Portal>;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm },
+});

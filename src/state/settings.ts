@@ -1,0 +1,40 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+
+import type { CalendarDate } from '@/lib/calendar-date';
+import type { Formatter } from '@/lib/formatter';
+import type { DeviceLocale } from '@/lib/locale';
+import type { Settings } from '@/lib/settings';
+
+import { useServiceContext } from './service-context';
+
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+  return useStore(useServiceContext().settingsStore, (settings) => settings[key]);
+}
+
+interface Display {
+  formatter: Formatter;
+  locale: DeviceLocale;
+  today: CalendarDate;
+}
+
+export const DisplayContext = createContext<Display | null>(null);
+
+function useDisplay(): Display {
+  const display = useContext(DisplayContext);
+  if (!display) throw new Error('useDisplay was called outside AppProviders.');
+  return display;
+}
+
+/** Screens format every amount through it, so that privacy mode masks them all. */
+export function useFormatter(): Formatter {
+  return useDisplay().formatter;
+}
+
+export function useLocale(): DeviceLocale {
+  return useDisplay().locale;
+}
+
+export function useToday(): CalendarDate {
+  return useDisplay().today;
+}
