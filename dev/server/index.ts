@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 
 import { createDatabaseIfMissing, DEVELOPMENT_DATABASE_URL } from './database';
+import { generateForecast, straightLineRouter } from './stand-ins';
 import { registerApi } from '../../server/src/api';
 import { OperatorError, runCommand } from '../../server/src/command';
 import { createHttpServer, serveUntilSignal } from '../../server/src/http/http-server';
@@ -20,10 +21,16 @@ runCommand(async () => {
     return;
   }
 
+  const router = settings.ROUTING_DATA_DIRECTORY ? undefined : straightLineRouter;
+  if (router)
+    console.log('ROUTING_DATA_DIRECTORY is not set: a stand-in estimates drive times, without streets.');
+  const fetchForecast = settings.FORECAST_URL ? undefined : generateForecast;
+  if (fetchForecast) console.log('FORECAST_URL is not set: a stand-in generates the weather.');
+
   const app = createHttpServer(settings);
   // The browser preview is served from another port.
   await app.register(cors, { methods: ['GET', 'PUT', 'DELETE'], exposedHeaders: '*' });
-  await registerApi(app, { settings });
+  await registerApi(app, { settings, router, fetchForecast });
   await serveUntilSignal(app, settings);
   console.log(`Server listening on port ${settings.PORT}.`);
 });

@@ -4,16 +4,33 @@ import { type FastifyInstance } from 'fastify';
 
 import { registerBackupRoutes } from './backup/routes';
 import { migrateDatabase, openDatabase } from './db/database';
+import { registerGeocodingRoutes } from './geocoding/routes';
 import { ApiError } from './http/api-error';
 import { requireInstallToken } from './http/authentication';
+import { type Router } from './routing/router';
+import { registerRoutingRoutes } from './routing/routes';
+import { ValhallaRouter } from './routing/valhalla-router';
 import { type Settings } from './settings';
+import { type ForecastSource } from './weather/forecast';
+import { createOpenMeteoSource } from './weather/open-meteo';
+import { registerWeatherRoutes } from './weather/routes';
 
-export interface ApiOptions {
+interface ApiOptions {
   settings: Settings;
+  /** Defaults to Valhalla on ROUTING_DATA_DIRECTORY. */
+  router?: Router;
+  /** Defaults to Open-Meteo at FORECAST_URL. */
+  fetchForecast?: ForecastSource;
 }
 
 /** Migrates the database and adds every route to `app`. */
-export async function registerApi(app: FastifyInstance, { settings }: ApiOptions): Promise<void> {
+export async function registerApi(app: FastifyInstance, options: ApiOptions): Promise<void> {
+  const {
+    settings,
+    router = new ValhallaRouter(settings.ROUTING_DATA_DIRECTORY),
+    fetchForecast = settings.FORECAST_URL ? createOpenMeteoSource(settings.FORECAST_URL) : undefined,
+  } = options;
+
   await migrateDatabase(settings.DATABASE_URL);
   const database = openDatabase(settings.DATABASE_URL, (error) =>
     app.log.warn({ err: error }, 'database connection lost'),
@@ -42,5 +59,8 @@ export async function registerApi(app: FastifyInstance, { settings }: ApiOptions
     });
     requireInstallToken(scope);
     registerBackupRoutes(scope, database, settings);
+    registerGeocodingRoutes(scope, database);
+    registerRoutingRoutes(scope, router);
+    registerWeatherRoutes(scope, database, fetchForecast);
   });
 }

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 /** A failure that the operator can correct from its message alone. */
 export class OperatorError extends Error {}
 
@@ -7,4 +9,9 @@ export function runCommand(main: () => Promise<void>): void {
     console.error(error instanceof OperatorError ? error.message : error);
     process.exit(1);
   });
+}
+
+/** Resolves against the directory where npm was run, since npm runs a workspace's script inside the workspace. */
+export function resolveUserPath(userPath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', userPath);
 }

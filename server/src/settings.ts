@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { OperatorError } from './command';
+import { OperatorError, resolveUserPath } from './command';
 
 const MEBIBYTE = 1024 ** 2;
 const GIBIBYTE = 1024 ** 3;
@@ -21,7 +21,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
     .default('info'),
-  ROUTING_DATA_DIRECTORY: z.string().optional(),
+  ROUTING_DATA_DIRECTORY: z.string().transform(resolveUserPath).optional(),
   FORECAST_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
   MAX_REQUESTS_PER_MINUTE: createLimitSchema(1200),
   MAX_SNAPSHOT_BYTES: createLimitSchema(64 * MEBIBYTE + ENCRYPTION_OVERHEAD_BYTES),

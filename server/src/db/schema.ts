@@ -1,6 +1,9 @@
 import {
   bigint,
   customType,
+  doublePrecision,
+  jsonb,
+  smallint,
   index,
   integer,
   pgTable,
@@ -9,6 +12,9 @@ import {
   timestamp,
 } from 'drizzle-orm/pg-core';
 
+import { type ForecastHour } from '../weather/forecast';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** The tokens that have started a backup. */
@@ -63,4 +69,38 @@ export const photos = pgTable(
     deletedAt: timestamp({ withTimezone: true }),
   },
   (table) => [index('photos_photo_id_index').on(table.photoId)],
+);
+
+/** An address, a named place or a point on a street, imported from OpenStreetMap. */
+export const places = pgTable(
+  'places',
+  {
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    name: text(),
+    /** The house number as written, such as "767B". */
+    houseLabel: text(),
+    houseNumber: integer(),
+    street: text(),
+    /** Town, region and postcode, formatted. */
+    locality: text().notNull(),
+    nameWordCount: smallint().notNull(),
+    streetWordCount: smallint().notNull(),
+    lexemes: tsvector().notNull(),
+  },
+  (table) => [index('places_lexemes_index').using('gin', table.lexemes)],
+);
+
+/** Every word of the imported names and streets, for typo correction. */
+export const placeWords = pgTable('place_words', { word: text().primaryKey() });
+
+export const forecasts = pgTable(
+  'forecasts',
+  {
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    fetchedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+    hours: jsonb().$type<ForecastHour[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.lat, table.lng] })],
 );

@@ -1,0 +1,93 @@
+import { type Locality, readAreaNames, readTowns, readZipCentres, type Town } from './gazetteer-data';
+import { normalizeWords } from './normalize';
+
+const TOWN_KEY_ALIASES = new Map([
+  ['newyorkcity', 'newyork'],
+  ['nyc', 'newyork'],
+  ['sf', 'sanfrancisco'],
+  ['la', 'losangeles'],
+]);
+
+/** The towns, ZIP codes, regions and countries that are known without an import. */
+interface Gazetteer {
+  townsByKey: Map<string, Town[]>;
+  zipCentres: Map<string, Locality>;
+  /** An area code is a country ("US") or a region ("US.CA"). */
+  areaCodesByName: Map<string, string[]>;
+}
+
+let gazetteer: Gazetteer | undefined;
+
+/** Identifies a town name whatever its spacing: "La Grange" and "LaGrange" have one key. */
+export function createTownKey(words: string[]): string {
+  const key = words.join('');
+  return TOWN_KEY_ALIASES.get(key) ?? key;
+}
+
+export function parseTownKey(townName: string): string {
+  return createTownKey(normalizeWords(townName));
+}
+
+function buildGazetteer(): Gazetteer {
+  const zipCentres = readZipCentres();
+  const townsByPopulation = readTowns().sort((first, second) => second.population - first.population);
+  // GeoNames omits towns of under 1,000 people, but most have a ZIP code.
+  const postalTowns = zipCentres.map(({ lat, lng, town, regionCode }) => ({
+    lat,
+    lng,
+    town,
+    regionCode,
+    population: 0,
+  }));
+
+  const townsByKey = new Map<string, Town[]>();
+  for (const town of [...townsByPopulation, ...postalTowns]) {
+    const key = parseTownKey(town.town);
+    const namesakes = townsByKey.get(key) ?? [];
+    if (!namesakes.some(({ regionCode }) => regionCode === town.regionCode))
+      townsByKey.set(key, namesakes.concat(town));
+  }
+
+  const areaCodesByName = new Map<string, string[]>();
+  for (const area of readAreaNames()) {
+    const name = normalizeWords(area.name).join(' ');
+    areaCodesByName.set(name, [...(areaCodesByName.get(name) ?? []), area.code]);
+  }
+  return {
+    townsByKey,
+    areaCodesByName,
+    zipCentres: new Map(zipCentres.map((centre) => [centre.postcode, centre])),
+  };
+}
+
+function getGazetteer(): Gazetteer {
+  gazetteer ??= buildGazetteer();
+  return gazetteer;
+}
+
+/** Returns the largest town with this key in each region, largest first. */
+export function findTowns(townKey: string): Town[] {
+  return getGazetteer().townsByKey.get(townKey) ?? [];
+}
+
+export function findZipCentre(postcode: string): Locality | undefined {
+  return getGazetteer().zipCentres.get(postcode);
+}
+
+export function findAreaCodes(words: string[]): string[] {
+  return getGazetteer().areaCodesByName.get(words.join(' ')) ?? [];
+}
+
+/** An empty `areaCodes` matches everywhere. */
+export function isInArea(regionCode: string, areaCodes: string[]): boolean {
+  return (
+    areaCodes.length === 0 ||
+    areaCodes.some((code) => regionCode === code || regionCode.startsWith(`${code}.`))
+  );
+}
+
+/** Returns "Austin, TX 78701" in the United States, and "Berlin, DE" elsewhere. */
+export function formatLocality({ town, regionCode, postcode }: Omit<Locality, 'lat' | 'lng'>): string {
+  const [country, region] = regionCode.split('.');
+  return `${town}, ${country === 'US' ? region : country} ${postcode ?? ''}`.trim();
+}
