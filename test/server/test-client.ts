@@ -3,6 +3,7 @@ import { request as createRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import { type describeSnapshot } from '../../server/src/backup/snapshots';
+import { type Coordinate } from '../../server/src/coordinates';
 
 type SnapshotDescription = ReturnType<typeof describeSnapshot>;
 type RequestBody = string | Uint8Array<ArrayBuffer>;
@@ -28,6 +29,16 @@ export class TestClient {
 
   async getText(path: string): Promise<string> {
     return (await this.get(path)).text();
+  }
+
+  geocode(text: string) {
+    return readResult(this.get('/geocode', { q: text }));
+  }
+
+  getDriveTime(from: Coordinate, to: Coordinate) {
+    return readResult(
+      this.get('/drive-time', { from: `${from.lat},${from.lng}`, to: `${to.lat},${to.lng}` }),
+    );
   }
 
   putSnapshot(
