@@ -4,6 +4,7 @@ import { createDatabaseIfMissing, DEVELOPMENT_DATABASE_URL } from './database';
 import { generateForecast, straightLineRouter } from './stand-ins';
 import { registerApi } from '../../server/src/api';
 import { OperatorError, runCommand } from '../../server/src/command';
+import { loadGazetteer } from '../../server/src/geocoding/gazetteer';
 import { createHttpServer, serveUntilSignal } from '../../server/src/http/http-server';
 import { parseSettings } from '../../server/src/settings';
 
@@ -31,6 +32,7 @@ runCommand(async () => {
   // The browser preview is served from another port.
   await app.register(cors, { methods: ['GET', 'PUT', 'DELETE'], exposedHeaders: '*' });
   await registerApi(app, { settings, router, fetchForecast });
+  loadGazetteer();
   await serveUntilSignal(app, settings);
   console.log(`Server listening on port ${settings.PORT}.`);
 });

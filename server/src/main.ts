@@ -1,5 +1,6 @@
 import { registerApi } from './api';
 import { runCommand } from './command';
+import { loadGazetteer } from './geocoding/gazetteer';
 import { createHttpServer, serveUntilSignal } from './http/http-server';
 import { parseSettings } from './settings';
 
@@ -7,5 +8,6 @@ runCommand(async () => {
   const settings = parseSettings(process.env);
   const app = createHttpServer(settings);
   await registerApi(app, { settings });
+  loadGazetteer();
   await serveUntilSignal(app, settings);
 });

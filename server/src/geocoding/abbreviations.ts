@@ -22,6 +22,7 @@ const STREET_TYPES = {
   str: 'st',
   saint: 'st',
   terrace: 'ter',
+  terr: 'ter',
   turnpike: 'tpke',
   trail: 'trl',
   wy: 'way',
@@ -30,6 +31,7 @@ const STREET_TYPES = {
 const DIRECTIONS = {
   north: 'n',
   south: 's',
+  so: 's',
   east: 'e',
   west: 'w',
   northeast: 'ne',

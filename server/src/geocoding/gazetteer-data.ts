@@ -5,6 +5,8 @@ import { type Coordinate } from '../coordinates';
 // These packages have no types, and are large enough to load on demand.
 const loadPackage = createRequire(import.meta.url);
 
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+
 /** The centre of a town or of a ZIP code. */
 export interface Locality extends Coordinate {
   town: string;
@@ -28,6 +30,10 @@ interface CityRecord {
   adminCode: string;
   population: number;
   loc: { coordinates: [lng: number, lat: number] };
+}
+
+export function getCountryName(countryCode: string): string {
+  return countryNames.of(countryCode) ?? countryCode;
 }
 
 export function readZipCentres(): Required<Locality>[] {
@@ -61,9 +67,8 @@ export function readAreaNames(): { name: string; code: string }[] {
     .filter(({ code }) => /^(US|CA)\./.test(code))
     .map(({ name, code }) => ({ name: states.full[name.toUpperCase()] ?? name, code }));
 
-  const countryNames = new Intl.DisplayNames('en', { type: 'region' });
   const countryCodes = new Set(regions.map(({ code }) => code.slice(0, 2)));
-  const countries = [...countryCodes].map((code) => ({ name: countryNames.of(code) ?? code, code }));
+  const countries = [...countryCodes].map((code) => ({ name: getCountryName(code), code }));
 
   return [
     ...regions,
@@ -72,6 +77,7 @@ export function readAreaNames(): { name: string; code: string }[] {
     { name: 'US', code: 'US' },
     { name: 'USA', code: 'US' },
     { name: 'United States of America', code: 'US' },
+    { name: 'PR', code: 'PR' },
     { name: 'UK', code: 'GB' },
   ];
 }

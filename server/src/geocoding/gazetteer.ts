@@ -1,4 +1,11 @@
-import { type Locality, readAreaNames, readTowns, readZipCentres, type Town } from './gazetteer-data';
+import {
+  getCountryName,
+  type Locality,
+  readAreaNames,
+  readTowns,
+  readZipCentres,
+  type Town,
+} from './gazetteer-data';
 import { normalizeWords } from './normalize';
 
 const TOWN_KEY_ALIASES = new Map([
@@ -60,22 +67,23 @@ function buildGazetteer(): Gazetteer {
   };
 }
 
-function getGazetteer(): Gazetteer {
+/** The first call blocks for about two seconds, so an entry point makes it before it listens. */
+export function loadGazetteer(): Gazetteer {
   gazetteer ??= buildGazetteer();
   return gazetteer;
 }
 
 /** Returns the largest town with this key in each region, largest first. */
 export function findTowns(townKey: string): Town[] {
-  return getGazetteer().townsByKey.get(townKey) ?? [];
+  return loadGazetteer().townsByKey.get(townKey) ?? [];
 }
 
 export function findZipCentre(postcode: string): Locality | undefined {
-  return getGazetteer().zipCentres.get(postcode);
+  return loadGazetteer().zipCentres.get(postcode);
 }
 
 export function findAreaCodes(words: string[]): string[] {
-  return getGazetteer().areaCodesByName.get(words.join(' ')) ?? [];
+  return loadGazetteer().areaCodesByName.get(words.join(' ')) ?? [];
 }
 
 /** An empty `areaCodes` matches everywhere. */
@@ -86,8 +94,8 @@ export function isInArea(regionCode: string, areaCodes: string[]): boolean {
   );
 }
 
-/** Returns "Austin, TX 78701" in the United States, and "Berlin, DE" elsewhere. */
+/** Returns "Austin, TX 78701" in the United States, and "Berlin, Germany" elsewhere. */
 export function formatLocality({ town, regionCode, postcode }: Omit<Locality, 'lat' | 'lng'>): string {
-  const [country, region] = regionCode.split('.');
-  return `${town}, ${country === 'US' ? region : country} ${postcode ?? ''}`.trim();
+  const [country = '', region] = regionCode.split('.');
+  return `${town}, ${country === 'US' ? region : getCountryName(country)} ${postcode ?? ''}`.trim();
 }

@@ -28,8 +28,8 @@ export function isHouseNumber(word = ''): boolean {
   return /^\d{1,6}$/.test(word);
 }
 
-/** Lists the strings that differ from `word` by one missing, extra, wrong or transposed letter. */
-export function listTypoCorrections(word: string): string[] {
+/** Lists, in canonical form, the strings that differ from `word` by one missing, extra, wrong or transposed letter. */
+export function listTypoCorrections(word: string, minLength = MIN_TYPO_WORD_LENGTH): string[] {
   if (/\d/.test(word) || word.length > MAX_TYPO_WORD_LENGTH) return [];
   const corrections = new Set<string>();
   for (let index = 0; index <= word.length; index++) {
@@ -42,7 +42,7 @@ export function listTypoCorrections(word: string): string[] {
       corrections.add(head + letter + tail.slice(1));
     }
   }
-  return [...corrections].filter(
-    (correction) => correction !== word && correction.length >= MIN_TYPO_WORD_LENGTH,
-  );
+  return [...corrections]
+    .filter((correction) => correction !== word && correction.length >= minLength)
+    .map(canonicalizeWord);
 }

@@ -1,6 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
 
-import { canonicalizeWord } from './abbreviations';
 import { createLexemes, type Field } from './lexemes';
 import { listTypoCorrections } from './normalize';
 import { type ParsedQuery } from './query-towns';
@@ -86,9 +85,7 @@ export function findNamedPlaces(search: PlaceSearch, words: string[]) {
 
 /** Maps each unknown word to the imported words that are one typo away, if there are any. */
 export async function findCorrections(database: Database, words: string[]): Promise<Map<string, string[]>> {
-  const variantsByWord = new Map(
-    words.map((word) => [word, listTypoCorrections(word).map(canonicalizeWord)]),
-  );
+  const variantsByWord = new Map(words.map((word) => [word, listTypoCorrections(word)]));
   const rows = await database
     .select()
     .from(placeWords)

@@ -70,7 +70,7 @@ export function listAreaSplits(text: string): AreaSplit[] {
   const unsplit = { segments, areaCodes: [], areaWords: [] };
 
   const domestic = splitZipCode(unsplit);
-  const country = splitCountry(unsplit);
+  const country = splitCountry(domestic);
   const international = country && splitZipCode(country);
   return [splitRegion(domestic), international && splitRegion(international), international, domestic].filter(
     (split) => split !== undefined,

@@ -10,6 +10,8 @@ const MAJOR_TOWN_POPULATION = 100_000;
 const DOMINANT_POPULATION_RATIO = 10;
 /** A ZIP code this close to a town's centre serves it, whatever its postal name (Hollywood, 90028). */
 const NEARBY_ZIP_DISTANCE_KM = 3;
+/** In a name of several words, a typo is also corrected in "San" or "New". */
+const MIN_TOWN_WORD_LENGTH = 3;
 
 /** One interpretation of a query. */
 export interface ParsedQuery {
@@ -22,15 +24,43 @@ export interface ParsedQuery {
   centre?: Locality;
 }
 
-function findTownsAllowingTypo(townKey: string, split: AreaSplit): Town[] {
-  const isInQueryArea = (town: Town) => isInArea(town.regionCode, split.areaCodes);
-  const namesakes = findTowns(townKey);
-  if (namesakes.length > 0) return namesakes.filter(isInQueryArea);
+function findTownsInArea(townWords: string[], split: AreaSplit): Town[] {
+  return findTowns(createTownKey(townWords)).filter((town) => isInArea(town.regionCode, split.areaCodes));
+}
 
-  const corrections = listTypoCorrections(townKey)
-    .map((key) => findTowns(key).filter(isInQueryArea))
-    .filter(([largest]) => largest && (isQualified(split) || largest.population >= MAJOR_TOWN_POPULATION));
-  return corrections.length === 1 ? corrections.flat() : [];
+/** Corrects one typo in a name that no town has. Returns no towns when the correction is ambiguous. */
+function findMisspelledTowns(townWords: string[], split: AreaSplit): Town[] {
+  if (findTowns(createTownKey(townWords)).length > 0) return [];
+  const minWordLength = townWords.length > 1 ? MIN_TOWN_WORD_LENGTH : undefined;
+  const corrections = townWords
+    .flatMap((word, index) =>
+      listTypoCorrections(word, minWordLength).map((correction) => townWords.with(index, correction)),
+    )
+    .map((words) => findTownsInArea(words, split))
+    .filter((towns) => towns.length > 0);
+  if (corrections.length === 1 && isQualified(split)) return corrections.flat();
+
+  const majorCorrections = corrections.filter((towns) => towns.some(isMajorTown));
+  return majorCorrections.length === 1 ? majorCorrections.flat() : [];
+}
+
+/** Lists the endings of the last segment, longest first, with the towns that each names. */
+function listTownSuffixes(split: AreaSplit): { townWords: string[]; towns: Town[] }[] {
+  const suffixes = listSuffixes(split.segments).map((townWords) => ({
+    townWords,
+    towns: findTownsInArea(townWords, split),
+  }));
+  const hasExactTown = suffixes.some(({ towns }) => towns.length > 0);
+  return suffixes.map(({ townWords, towns }) => {
+    // "12 Worth Chicago" is in Chicago, but "12 Elm St, Worth Chicago" is in North Chicago.
+    const followsComma = split.segments.length > 1 && townWords.length === split.segments.at(-1)?.length;
+    const mayBeMisspelled = towns.length === 0 && (followsComma || !hasExactTown);
+    return { townWords, towns: mayBeMisspelled ? findMisspelledTowns(townWords, split) : towns };
+  });
+}
+
+function isMajorTown(town: Town): boolean {
+  return town.population >= MAJOR_TOWN_POPULATION;
 }
 
 function isQualified(split: AreaSplit): boolean {
@@ -67,8 +97,7 @@ function isCertainlyTown(split: AreaSplit, townWordCount: number): boolean {
 
 /** Reads each ending of the last segment that names a known town. */
 function parseKnownTowns(split: AreaSplit) {
-  return listSuffixes(split.segments).flatMap((townWords) => {
-    const towns = findTownsAllowingTypo(createTownKey(townWords), split);
+  return listTownSuffixes(split).flatMap(({ townWords, towns }) => {
     const [largest] = towns;
     if (!largest) return [];
 
@@ -80,7 +109,7 @@ function parseKnownTowns(split: AreaSplit) {
       areaCodes: centre ? [centre.regionCode] : split.areaCodes,
       centre: isCertain ? centre : undefined,
     };
-    return [{ query, isCertain, isMajor: largest.population >= MAJOR_TOWN_POPULATION }];
+    return [{ query, isCertain, isMajor: isMajorTown(largest) }];
   });
 }
 

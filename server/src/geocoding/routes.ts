@@ -1,9 +1,9 @@
 import { type FastifyInstance } from 'fastify';
 import { type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { find as findTimeZones } from 'geo-tz/all';
 import { z } from 'zod';
 
 import { geocodeText } from './geocoder';
+import { findTimeZone } from './time-zones';
 import { type Database } from '../db/database';
 import { ApiError } from '../http/api-error';
 
@@ -15,7 +15,6 @@ export function registerGeocodingRoutes(app: FastifyInstance, database: Database
   routes.get('/geocode', { schema: { querystring: geocodeQuerySchema } }, async ({ query }) => {
     const match = await geocodeText(database, query.q);
     if (!match) throw new ApiError('address_not_found', '"q" matches no single address, place or town.');
-    const [timeZone] = findTimeZones(match.lat, match.lng);
-    return { ...match, timeZone };
+    return { ...match, timeZone: findTimeZone(match) };
   });
 }

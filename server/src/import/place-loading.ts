@@ -13,7 +13,8 @@ function parseSearchWords(text = ''): string[] {
 
 /** Returns one row of the places table for each house number of a feature, and its words. */
 function createPlaceRows({ lat, lng, feature }: LocatedFeature, nearest: Locality) {
-  const { name, category, houseNumbers, street, town = nearest.town, postcode = nearest.postcode } = feature;
+  // Only a tagged postcode is shown: the nearest ZIP centre often belongs to a neighbouring code.
+  const { name, category, houseNumbers, street, postcode, town = nearest.town } = feature;
   const nameWords = parseSearchWords(name);
   const streetWords = parseSearchWords(street);
   const sharedLexemes = [
