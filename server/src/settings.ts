@@ -26,7 +26,8 @@ const settingsSchema = z.object({
   MAX_REQUESTS_PER_MINUTE: createLimitSchema(1200),
   MAX_SNAPSHOT_BYTES: createLimitSchema(64 * MEBIBYTE + ENCRYPTION_OVERHEAD_BYTES),
   MAX_PHOTO_BYTES: createLimitSchema(25 * MEBIBYTE + ENCRYPTION_OVERHEAD_BYTES),
-  SNAPSHOT_QUOTA_BYTES: createLimitSchema(GIBIBYTE),
+  // Holds every retained snapshot, and one more upload, at the maximum size.
+  SNAPSHOT_QUOTA_BYTES: createLimitSchema(2.5 * GIBIBYTE),
   PHOTO_QUOTA_BYTES: createLimitSchema(2 * GIBIBYTE),
   MAX_STORAGE_BYTES: createLimitSchema(100 * GIBIBYTE),
   MAX_NEW_TOKENS_PER_DAY: createLimitSchema(20),

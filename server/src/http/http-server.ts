@@ -1,6 +1,7 @@
 import { fastify, type FastifyInstance, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
+import { OperatorError } from '../command';
 import { type Settings } from '../settings';
 import { ApiError, sendError } from './api-error';
 import { logResponse, logSerializers } from './logging';
@@ -45,5 +46,7 @@ export async function serveUntilSignal(app: FastifyInstance, settings: Settings)
     clearTimeout(deadlineTimer);
   }
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
+    throw new OperatorError(`Cannot serve on HOST and PORT (${error.message}).`);
+  });
 }
