@@ -64,12 +64,16 @@ export class TestClient {
     return (await (await this.get('/backup/snapshots')).json()).snapshots;
   }
 
-  /** Sends the headers of a snapshot upload. The caller writes the body to `request`. */
-  openSnapshotUpload(sizeBytes: number, replacedRevision = 0) {
+  async listPhotos(): Promise<{ id: string; sizeBytes: number }[]> {
+    return (await (await this.get('/backup/photos')).json()).photos;
+  }
+
+  /** Sends the headers of a snapshot upload, chunked without `sizeBytes`. The caller writes the body to `request`. */
+  openSnapshotUpload(sizeBytes: number | undefined, replacedRevision = 0) {
     const request = createRequest(`${this.baseUrl}/backup/data`, {
       method: 'PUT',
       headers: this.getUploadHeaders({
-        'content-length': String(sizeBytes),
+        ...(sizeBytes === undefined ? {} : { 'content-length': String(sizeBytes) }),
         'if-match': String(replacedRevision),
         'idempotency-key': randomUUID(),
       }),

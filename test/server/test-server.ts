@@ -1,11 +1,5 @@
-import { randomBytes } from 'node:crypto';
-
-import {
-  createDatabaseIfMissing,
-  DEVELOPMENT_DATABASE_URL,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../../dev/server/database';
+import { createTestDatabase } from './test-database';
+import { dropDatabase } from '../../dev/server/database';
 import { registerApi } from '../../server/src/api';
 import { createHttpServer } from '../../server/src/http/http-server';
 import { parseSettings, type Settings } from '../../server/src/settings';
@@ -16,14 +10,6 @@ export interface TestServer {
   databaseUrl: string;
   logLines: string[];
   stop(): Promise<void>;
-}
-
-/** Creates an empty database beside the one in DATABASE_URL, and returns its URL. */
-export async function createTestDatabase(): Promise<string> {
-  const name = `showtally_test_${randomBytes(8).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(DEVELOPMENT_DATABASE_URL, name);
-  await createDatabaseIfMissing(databaseUrl);
-  return databaseUrl;
 }
 
 /** Starts the real server on a loopback port. Stopping it leaves the database at `databaseUrl`. */
