@@ -22,6 +22,8 @@ export interface ListRowProps {
   valueColor?: ColorName;
   /** Replaces the chevron. It lies outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
+  /** The default is true for a pressable row with neither `value` nor `trailing`. */
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
@@ -37,6 +39,7 @@ export function ListRow(props: ListRowProps) {
     valueColor,
     trailing,
     onPress,
+    hasChevron = onPress && !trailing && !value,
   } = props;
   const content = (
     <>
@@ -56,7 +59,7 @@ export function ListRow(props: ListRowProps) {
           {value}
         </Text>
       ) : null}
-      {onPress && !trailing && !value && <Icon name="chevron-right" color="textSecondary" size={18} />}
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" size={18} />}
     </>
   );
 

@@ -1,3 +1,4 @@
+import { joinParts } from '@/lib/text';
 import type { ColorName } from '@/theme';
 
 import { Column } from './Flex';
@@ -15,7 +16,7 @@ interface StatProps {
 
 export function Stat({ label, value, caption, color }: StatProps) {
   return (
-    <Column>
+    <Column accessible role="group" aria-label={joinParts([label, value, caption], ' ')}>
       <Text variant="label">{label}</Text>
       <Text variant={value.length > MAX_FULL_SIZE_LENGTH ? 'bodyStrong' : 'heading'} color={color}>
         {value}

@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, inArray, lte, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Booking } from '@/lib/booking';
 import type { CalendarDate, DateRange } from '@/lib/calendar-date';
@@ -52,4 +52,8 @@ export function matchDefaultCommission(): BookingCondition {
 export function matchLaterInSeries(booking: Booking): BookingCondition {
   if (booking.seriesId === null) return matchBookingIds([]);
   return and(eq(bookings.seriesId, booking.seriesId), gt(bookings.date, booking.date), matchOpen());
+}
+
+export function orderByDistanceFrom(instantMs: number): SQL {
+  return sql`abs(${bookings.startsAtMs} - ${instantMs})`;
 }

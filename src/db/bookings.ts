@@ -1,15 +1,15 @@
-import { and, asc, count, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 
 import type { Booking, BookingStatus, BookingSummary } from '@/lib/booking';
 import type { Page } from '@/lib/page';
 
-import type { BookingCondition } from './booking-conditions';
+import { type BookingCondition, orderByDistanceFrom } from './booking-conditions';
 import type { Db } from './database';
 import { bookings } from './schema/bookings';
 import { moneyEntries } from './schema/money';
 import { bands } from './schema/people';
 import { venues } from './schema/venues';
-import { buildSearchText, omitSearchText } from './search-text';
+import { buildSearchText, matchSearchText, omitSearchText } from './search-text';
 import { upsertRows } from './upsert';
 
 const summaryColumns = {
@@ -20,23 +20,35 @@ const summaryColumns = {
 
 interface BookingListOptions {
   isNewestFirst?: boolean;
+  /** Sorts by the distance of the start from this instant. */
+  nearestToMs?: number;
   page?: Page;
 }
 
 export function selectBookingSummaries(
   db: Db,
   condition: BookingCondition,
-  { isNewestFirst = false, page }: BookingListOptions = {},
+  { isNewestFirst = false, nearestToMs, page }: BookingListOptions = {},
 ): Promise<BookingSummary[]> {
   const orderColumn = isNewestFirst ? desc : asc;
+  const order =
+    nearestToMs === undefined
+      ? [orderColumn(bookings.date), orderColumn(bookings.startsAtMs)]
+      : [orderByDistanceFrom(nearestToMs)];
   const query = db
     .select(summaryColumns)
     .from(bookings)
     .innerJoin(venues, eq(venues.id, bookings.venueId))
     .leftJoin(bands, eq(bands.id, bookings.bandId))
     .where(condition)
-    .orderBy(orderColumn(bookings.date), orderColumn(bookings.startsAtMs));
+    .orderBy(...order);
   return page ? query.limit(page.limit).offset(page.offset) : query;
+}
+
+/** Matches bookings whose own text, or whose venue's, contains every word of `query`. */
+export function matchBookingText(db: Db, query: string): BookingCondition {
+  const venueIds = db.select({ id: venues.id }).from(venues).where(matchSearchText(venues.searchText, query));
+  return or(matchSearchText(bookings.searchText, query), inArray(bookings.venueId, venueIds));
 }
 
 /** A subquery for `inArray`, to select the child rows of the bookings that match `condition`. */

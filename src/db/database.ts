@@ -33,6 +33,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       // For `get`, drizzle expects the single row, or undefined, in place of the array.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // The proxy driver reads `casing` from its third argument only.
+    undefined,
     { casing: 'snake_case' },
   );
 

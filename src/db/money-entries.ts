@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import { splitIntoChunks } from '@/lib/collections';
 import {
@@ -9,11 +9,34 @@ import {
 } from '@/lib/money-entry';
 
 import type { Db } from './database';
+import { bookings } from './schema/bookings';
 import { moneyEntries } from './schema/money';
 import { buildSearchText, omitSearchText } from './search-text';
 import { ROWS_PER_STATEMENT, upsertRows } from './upsert';
 
 export const moneyEntryColumns = omitSearchText(getTableColumns(moneyEntries));
+
+export async function selectMoneyEntry(db: Db, id: string): Promise<MoneyEntry | null> {
+  return (await db.select(moneyEntryColumns).from(moneyEntries).where(eq(moneyEntries.id, id)).get()) ?? null;
+}
+
+export async function selectLastTripToVenue(db: Db, venueId: string): Promise<MoneyEntry | null> {
+  // CROSS JOIN makes SQLite start from the venue's bookings, not from every trip ever logged.
+  const [trip] = await db
+    .select(moneyEntryColumns)
+    .from(bookings)
+    .crossJoin(moneyEntries)
+    .where(
+      and(
+        eq(bookings.venueId, venueId),
+        eq(moneyEntries.bookingId, bookings.id),
+        eq(moneyEntries.kind, 'mileage'),
+      ),
+    )
+    .orderBy(desc(moneyEntries.date))
+    .limit(1);
+  return trip ?? null;
+}
 
 /** Excludes automatic commission entries, which count toward no limit. */
 export async function countTypedEntries(db: Db, kinds: MoneyEntryKind[]): Promise<number> {

@@ -18,6 +18,7 @@ import type { CalendarDate } from '@/lib/calendar-date';
 import type { Page } from '@/lib/page';
 import type { Venue, VenueFilter, VenueSort, VenueStatus, VenueSummary } from '@/lib/venue';
 
+import { orderByDistanceFrom } from './booking-conditions';
 import type { Db } from './database';
 import { bookings } from './schema/bookings';
 import { venues } from './schema/venues';
@@ -87,14 +88,13 @@ export function selectVenuesWithReminder(db: Db, latestDate?: CalendarDate): Pro
 const RECENT_BOOKING_COUNT = 20;
 const RECENT_VENUE_COUNT = 6;
 
-/** Returns the active venues of the latest bookings up to `latestDate`, newest first. */
-export async function selectRecentlyBookedVenues(db: Db, latestDate: CalendarDate): Promise<Venue[]> {
+/** Returns the active venues of the bookings closest to `nowMs`, closest first. */
+export async function selectRecentlyBookedVenues(db: Db, nowMs: number): Promise<Venue[]> {
   const rows = await db
     .select(venueColumns)
     .from(bookings)
     .innerJoin(venues, eq(venues.id, bookings.venueId))
-    .where(lte(bookings.date, latestDate))
-    .orderBy(desc(bookings.date))
+    .orderBy(orderByDistanceFrom(nowMs))
     .limit(RECENT_BOOKING_COUNT);
   const venuesById = new Map(rows.filter((venue) => !venue.isArchived).map((venue) => [venue.id, venue]));
   return [...venuesById.values()].slice(0, RECENT_VENUE_COUNT);

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { describeShareOverflow } from './cuts';
+import { calculateUserShareBasisPoints, describeShareOverflow } from './cuts';
 import { createNameField, percentOrZeroField } from './fields';
-import { formatPercentInput } from './money';
+import { formatPercent, formatPercentInput } from './money';
 
 export interface BandMember {
   personId: string;
@@ -39,13 +39,23 @@ export const bandFormSchema = z
 export type BandFormValues = z.input<typeof bandFormSchema>;
 export type BandInput = z.output<typeof bandFormSchema>;
 
-export function getBandFormValues(band?: Band): BandFormValues {
+export function getBandFormValues(band: Partial<Band>): BandFormValues {
   return {
-    name: band?.name ?? '',
-    isSplitEvenly: band?.isSplitEvenly ?? false,
-    members: (band?.members ?? []).map((member) => ({
+    name: band.name ?? '',
+    isSplitEvenly: band.isSplitEvenly ?? false,
+    members: (band.members ?? []).map((member) => ({
       ...member,
       shareBasisPoints: formatPercentInput(member.shareBasisPoints),
     })),
   };
+}
+
+/** "60%", or "1/3" for an even split. */
+export function describeUserShare(band: {
+  isSplitEvenly: boolean;
+  members: { shareBasisPoints: number }[];
+}): string {
+  return band.isSplitEvenly && band.members.length > 0
+    ? `1/${band.members.length + 1}`
+    : formatPercent(calculateUserShareBasisPoints(band.members));
 }

@@ -6,6 +6,7 @@ import { type BookingInput, DEFAULT_BOOKING_INPUT, getBookingInput, getCutTerms 
 import { getMinutesOfDay } from './booking-times';
 import type { CalendarDate, WallTime } from './calendar-date';
 import { describeShareOverflow } from './cuts';
+import { formatShortDate } from './date-format';
 import {
   amountOrZeroField,
   dateField,
@@ -17,6 +18,7 @@ import {
 import { getCutRow, getMemberRow, lineupRowSchema } from './lineup-form';
 import { formatAmountInput, formatPercentInput } from './money';
 import { MAX_REPEAT_COUNT, NO_REPEAT, type Repeat, REPEAT_FREQUENCIES, type RepeatFrequency } from './repeat';
+import { joinParts } from './text';
 
 /** Returns null when `countText` is not a valid number of dates. */
 export function parseRepeat(frequency: RepeatFrequency, countText: string): Repeat | null {
@@ -74,13 +76,30 @@ export const bookingFormSchema = z
 export type BookingFormValues = z.input<typeof bookingFormSchema>;
 export type BookingFormOutput = z.output<typeof bookingFormSchema>;
 
+export const PREFILLED_FIELD_NAMES = ['arrivalTime', 'startTime', 'endTime', 'payCents'] as const;
+type PrefilledFieldName = (typeof PREFILLED_FIELD_NAMES)[number];
+
 /** The times and pay that a new booking at a venue starts with. */
-export interface VenueDefaults extends Pick<
-  BookingFormValues,
-  'arrivalTime' | 'startTime' | 'endTime' | 'payCents'
-> {
+export interface VenueDefaults extends Pick<BookingFormValues, PrefilledFieldName> {
   /** The date of the booking that the values come from; null when the pay is the venue's typical pay. */
   sourceDate: CalendarDate | null;
+}
+
+/** Tells the user which of `fieldNames` took a value from `defaults`. Returns "" when none did. */
+export function describePrefill(
+  defaults: VenueDefaults,
+  fieldNames: readonly PrefilledFieldName[],
+  today: CalendarDate,
+): string {
+  const filledNames = fieldNames.filter((name) => defaults[name]);
+  const subject = joinParts(
+    [filledNames.some((name) => name !== 'payCents') && 'times', filledNames.includes('payCents') && 'pay'],
+    ' and ',
+  );
+  if (subject === '') return '';
+  return defaults.sourceDate
+    ? `Filled in the ${subject} from your ${formatShortDate(defaults.sourceDate, today)} gig here.`
+    : 'Filled in this venue’s usual pay.';
 }
 
 function formatBookingInput(input: BookingInput): BookingFormValues {

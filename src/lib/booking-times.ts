@@ -65,3 +65,9 @@ export function getWorkedDurationMs(booking: ScheduledBooking): number | null {
 export function getMinutesOfDay(time: WallTime): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
+
+/** Wraps around midnight. */
+export function shiftTime(time: WallTime, hourCount: number): WallTime {
+  const hour = (Number(time.slice(0, 2)) + hourCount + 24) % 24;
+  return String(hour).padStart(2, '0') + time.slice(2);
+}

@@ -27,3 +27,9 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
+  const movedItems = [...items];
+  movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
+  return movedItems;
+}

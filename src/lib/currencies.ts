@@ -1,5 +1,5 @@
 /** ISO 4217 codes offered in Settings, beside the phone's own currency. */
-export const CURRENCY_NAMES: Record<string, string> = {
+const CURRENCY_NAMES: Record<string, string> = {
   USD: 'US dollar',
   CAD: 'Canadian dollar',
   EUR: 'Euro',
@@ -33,3 +33,11 @@ export const CURRENCY_NAMES: Record<string, string> = {
   TRY: 'Turkish lira',
   AED: 'UAE dirham',
 };
+
+/** Returns a label per currency code, with `preferredCodes` first. */
+export function getCurrencyLabels(preferredCodes: string[]): Record<string, string> {
+  const codes = [...preferredCodes, ...Object.keys(CURRENCY_NAMES)];
+  return Object.fromEntries(
+    codes.map((code) => [code, code in CURRENCY_NAMES ? `${CURRENCY_NAMES[code]} (${code})` : code]),
+  );
+}

@@ -52,3 +52,11 @@ export function describeShareOverflow(members: { shareBasisPoints: number }[]): 
     ? `The cuts add up to ${formatPercent(totalBasisPoints)}. Keep them to 100% or less.`
     : null;
 }
+
+export function describeCutBasis(
+  cut: Pick<CutTerms, 'isManual' | 'shareBasisPoints'>,
+  isSplitEvenly: boolean,
+): string {
+  if (cut.isManual) return 'Set by hand';
+  return isSplitEvenly ? 'Even split' : `${formatPercent(cut.shareBasisPoints)} of pay`;
+}

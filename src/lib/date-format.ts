@@ -6,6 +6,7 @@ import {
   countDaysBetween,
   getYear,
   toLocalDate,
+  type WallTime,
 } from './calendar-date';
 
 const DATE_PATTERNS = {
@@ -42,4 +43,17 @@ export function formatRelativeDate(date: CalendarDate, today: CalendarDate): str
   if (dayOffset === -1) return 'yesterday';
   if (dayOffset < 0 && dayOffset >= -30) return `${-dayOffset} days ago`;
   return formatShortDate(date, today);
+}
+
+const EVENING_START_TIME = '17:00';
+
+/** "Tonight", "Today", "Tomorrow" or the date, for a booking that has not ended. */
+export function formatBookingDay(
+  booking: { date: CalendarDate; startTime: WallTime | null },
+  today: CalendarDate,
+): string {
+  const dayOffset = countDaysBetween(today, booking.date);
+  if (dayOffset <= 0)
+    return booking.startTime && booking.startTime >= EVENING_START_TIME ? 'Tonight' : 'Today';
+  return dayOffset === 1 ? 'Tomorrow' : formatWeekdayDate(booking.date, today);
 }

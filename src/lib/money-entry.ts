@@ -4,6 +4,21 @@ import { divideRoundingHalfUp } from './money';
 export const MONEY_ENTRY_KINDS = ['income', 'expense', 'tip', 'mileage'] as const;
 export type MoneyEntryKind = (typeof MONEY_ENTRY_KINDS)[number];
 
+export const MONEY_ENTRY_KIND_LABELS: Record<MoneyEntryKind, string> = {
+  income: 'Income',
+  expense: 'Expense',
+  tip: 'Tips',
+  mileage: 'Miles',
+};
+
+/** The purpose that a mileage entry for a gig starts with. */
+export const GIG_TRIP_PURPOSE = 'Gig';
+
+/** The free limit that an entry of `kind` counts toward. */
+export function getEntryFeature(kind: MoneyEntryKind) {
+  return kind === 'mileage' ? 'mileageEntries' : 'moneyEntries';
+}
+
 export const EXPENSE_CATEGORY_LABELS = {
   gear: 'Gear',
   supplies: 'Supplies',

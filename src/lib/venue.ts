@@ -115,3 +115,8 @@ export function getStatusAfterBookingClosed(
   if (bookingCounts.booked > 0 || (status !== 'booked' && !wasCompleted)) return status;
   return bookingCounts.completed > 0 ? 'completed' : 'contacted';
 }
+
+/** What the phone's maps app searches for. */
+export function getVenueDestination(venue: Venue): string {
+  return venue.address || venue.name;
+}

@@ -1,7 +1,22 @@
 import type { AppJob } from './app-job';
+import { startBackupJob } from './backup/backup-job';
+import { startCalendarJob } from './calendar-export/calendar-job';
 import type { ServiceContext } from './context';
+import { startGeocodingJob } from './map/geocoding-job';
+import { startPhotoCleanupJob } from './receipts/photo-cleanup-job';
+import { startReminderJob } from './reminders/reminder-job';
+import { startTierJob } from './tier-job';
+import { startTravelJob } from './travel/travel-job';
 
-const JOB_STARTERS: ((context: ServiceContext) => AppJob)[] = [];
+const JOB_STARTERS: ((context: ServiceContext) => AppJob)[] = [
+  startTierJob,
+  startGeocodingJob,
+  startTravelJob,
+  startReminderJob,
+  startCalendarJob,
+  startPhotoCleanupJob,
+  startBackupJob,
+];
 
 export function startJobs(context: ServiceContext): AppJob[] {
   return JOB_STARTERS.map((startJob) => startJob(context));

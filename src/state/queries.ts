@@ -1,4 +1,10 @@
-import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  QueryClient,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useId } from 'react';
 
@@ -65,6 +71,7 @@ export interface PagedQuery<Item> {
 export function usePagedQuery<Item>(
   queryKey: unknown[],
   loadPage: (context: ServiceContext, page: Page) => Promise<Item[]>,
+  options: Pick<QueryOptions, 'refetchIntervalMs'> = {},
 ): PagedQuery<Item> {
   const context = useServiceContext();
   const { data, status, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
@@ -75,10 +82,16 @@ export function usePagedQuery<Item>(
       lastItems.length < page.limit ? null : { ...page, offset: page.offset + page.limit },
     subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
+    refetchInterval: options.refetchIntervalMs,
   });
 
   function loadNextPage() {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }
   return { items: data?.pages.flat() ?? [], status, loadNextPage, refetch };
+}
+
+/** Adapts a query that loads a whole list to `PagedList`. */
+export function toListQuery<Item>({ data, status, refetch }: UseQueryResult<Item[]>) {
+  return { items: data ?? [], status, refetch };
 }

@@ -12,6 +12,7 @@ export function createResultChannel<Result>() {
       receivers.set(resultKey, receiveResult);
       return resultKey;
     },
+    hasReceiver: (resultKey: string) => receivers.has(resultKey),
     /** Does nothing when the route was opened without a `resultKey`. */
     sendResult(resultKey: string | undefined, result: Result) {
       if (resultKey === undefined) return;
@@ -20,3 +21,5 @@ export function createResultChannel<Result>() {
     },
   };
 }
+
+export type ResultChannel<Result> = ReturnType<typeof createResultChannel<Result>>;

@@ -5,11 +5,19 @@ import type { CalendarDate } from '@/lib/calendar-date';
 import type { Formatter } from '@/lib/formatter';
 import type { DeviceLocale } from '@/lib/locale';
 import type { Settings } from '@/lib/settings';
+import { updateSettings } from '@/services/settings';
 
+import { useAction } from './actions';
 import { useServiceContext } from './service-context';
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
   return useStore(useServiceContext().settingsStore, (settings) => settings[key]);
+}
+
+/** Like `useState`, for a setting. A failed save is reported and leaves the value unchanged. */
+export function useSettingState<Key extends keyof Settings>(key: Key) {
+  const [saveValue] = useAction((context, value: Settings[Key]) => updateSettings(context, { [key]: value }));
+  return [useSetting(key), saveValue] as const;
 }
 
 interface Display {

@@ -1,3 +1,4 @@
+export * from './brand-mark';
 export * from './colors';
 export * from './layout';
 export * from './typography';

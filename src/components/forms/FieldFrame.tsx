@@ -6,16 +6,18 @@ import { FieldError } from './FieldError';
 
 interface FieldFrameProps {
   label: string;
+  /** For a control whose row already names it. */
+  isLabelHidden?: boolean;
   hint?: string;
   errorMessage?: string;
   children: ReactNode;
 }
 
 /** A label above a control, and its error or hint below. */
-export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps) {
+export function FieldFrame({ label, isLabelHidden, hint, errorMessage, children }: FieldFrameProps) {
   return (
     <View style={styles.frame}>
-      <Text variant="label">{label}</Text>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       <FieldError message={errorMessage} />
       {hint && !errorMessage ? <Text variant="caption">{hint}</Text> : null}

@@ -8,6 +8,9 @@ import { Row } from '../Flex';
 /** The width below which a field of weight 1 wraps to the next line, at the default text size. */
 const MIN_FIELD_WIDTH = 86;
 
+/** For a short field followed by a `DateField`. */
+export const AMOUNT_AND_DATE_WEIGHTS = [1.4, 2.1];
+
 interface FieldRowProps {
   /** The relative width of each field. The default is equal widths. */
   weights?: number[];

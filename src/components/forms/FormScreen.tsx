@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../Button';
+import { Column } from '../Flex';
 import { Screen } from '../screen/Screen';
 import { ScreenHeader } from '../screen/ScreenHeader';
 import { ScrollBody } from '../screen/ScrollBody';
@@ -20,7 +21,7 @@ export function FormScreen({ title, form, submitLabel, summary, children }: Form
       header={<ScreenHeader title={title} isModal />}
       footer={
         <>
-          {summary}
+          {summary ? <Column isFlexible>{summary}</Column> : null}
           <Button label={submitLabel} isFlexible isBusy={form.isSaving} onPress={form.submitForm} />
         </>
       }

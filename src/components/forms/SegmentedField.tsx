@@ -16,9 +16,9 @@ export function SegmentedField<Values extends FieldValues, Input>({
   hint,
   options,
 }: SegmentedFieldProps<Values, Input>) {
-  const { field } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame label={label} hint={hint}>
+    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <SegmentedControl label={label} options={options} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   );

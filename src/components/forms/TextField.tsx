@@ -30,6 +30,7 @@ const NEXT_KEY_PROPS: TextInputProps = {
 
 export interface TextFieldProps<Values extends FieldValues, Input> extends FieldProps<Values, Input> {
   content?: keyof typeof CONTENT_PROPS;
+  isLabelHidden?: boolean;
   placeholder?: string;
   prefix?: string;
   suffix?: string;
@@ -73,7 +74,12 @@ export function TextField<Values extends FieldValues, Input>(props: TextFieldPro
   }
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      label={label}
+      isLabelHidden={props.isLabelHidden}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+    >
       <View
         style={[fieldStyles.box, isFocused && fieldStyles.focused, fieldState.invalid && fieldStyles.invalid]}
       >

@@ -11,7 +11,6 @@ import { SelectBox } from './SelectBox';
 interface TimeFieldProps<Values extends FieldValues, Input> extends FieldProps<Values, Input> {
   /** Where the picker opens while the field is empty. */
   suggestedTime: WallTime;
-  onEdited?: () => void;
 }
 
 /** The form's value is a `WallTime` or null. */
@@ -20,7 +19,6 @@ export function TimeField<Values extends FieldValues, Input>({
   name,
   label,
   suggestedTime,
-  onEdited,
 }: TimeFieldProps<Values, Input>) {
   const { field, fieldState } = useController({ control, name });
   const { formatTime } = useFormatter();
@@ -31,9 +29,7 @@ export function TimeField<Values extends FieldValues, Input>({
       value: field.value ?? suggestedTime,
       isClearable: field.value !== null,
     });
-    if (time === null) return;
-    field.onChange(time || null);
-    onEdited?.();
+    if (time !== null) field.onChange(time || null);
   });
   return (
     <SelectBox

@@ -1,8 +1,10 @@
 import { Button } from '../Button';
+import type { IconName } from '../Icon';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 
 export interface ConfirmationRequest {
+  icon?: IconName;
   title: string;
   /** What will happen or be lost. */
   message: string;
@@ -16,6 +18,7 @@ interface ConfirmationSheetProps extends ConfirmationRequest {
 }
 
 export function ConfirmationSheet({
+  icon,
   title,
   message,
   confirmLabel,
@@ -24,7 +27,7 @@ export function ConfirmationSheet({
   onResolve,
 }: ConfirmationSheetProps) {
   return (
-    <Sheet title={title} onClose={() => onResolve(false)}>
+    <Sheet icon={icon} title={title} onClose={() => onResolve(false)}>
       <Text color="textSecondary">{message}</Text>
       <Button
         label={confirmLabel}

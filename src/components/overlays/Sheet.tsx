@@ -8,6 +8,8 @@ import { create } from 'zustand';
 import { spacing } from '@/theme';
 
 import { Column } from '../Flex';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
 import { useBodyPadding } from '../screen/use-body-padding';
 import { Text } from '../Text';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
@@ -30,11 +32,12 @@ function useAndroidBack(onBack: () => void) {
 }
 
 interface SheetProps extends Omit<SheetFrameProps, 'isFullHeight'> {
+  icon?: IconName;
   title: string;
 }
 
 /** A bottom sheet above everything, open for as long as it is mounted. Text entry belongs on a route. */
-export function Sheet({ title, isDraggable, onClose, children }: SheetProps) {
+export function Sheet({ icon, title, isDraggable, onClose, children }: SheetProps) {
   useAndroidBack(onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -53,6 +56,7 @@ export function Sheet({ title, isDraggable, onClose, children }: SheetProps) {
       <SheetFrame isDraggable={isDraggable} onClose={onClose}>
         <BottomSheetScrollView>
           <Column gap="md" style={[useBodyPadding(), styles.content]}>
+            {icon && <IconTile icon={icon} color="accent" size={52} />}
             <Text variant="heading" role="heading">
               {title}
             </Text>

@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 
 import { Column } from '../Flex';
 import { IconButton } from '../IconButton';
@@ -8,9 +9,6 @@ import { type QuickActionTarget } from '../quick-actions/quick-actions';
 import { QuickActionsButton } from '../quick-actions/QuickActionsButton';
 import { Text } from '../Text';
 import { HeaderBar } from './HeaderBar';
-
-/** Below this width, the full-size title does not fit beside three buttons. */
-const MIN_FULL_TITLE_WIDTH = 350;
 
 interface TabHeaderProps {
   title: string;
@@ -25,7 +23,7 @@ export function TabHeader({ title, addLabel, onAdd, quickActionTarget }: TabHead
     <HeaderBar>
       <Column isFlexible>
         <Text
-          variant={width < MIN_FULL_TITLE_WIDTH ? 'subtitle' : 'title'}
+          variant={width < sizes.narrowScreen ? 'subtitle' : 'title'}
           role="heading"
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -34,6 +32,7 @@ export function TabHeader({ title, addLabel, onAdd, quickActionTarget }: TabHead
         </Text>
         <View style={styles.underline} />
       </Column>
+      <IconButton icon="search" label="Search" onPress={() => router.push('/search')} />
       <QuickActionsButton target={quickActionTarget} />
       <IconButton icon="plus" label={addLabel} variant="primary" onPress={onAdd} />
     </HeaderBar>

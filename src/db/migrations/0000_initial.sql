@@ -106,7 +106,7 @@ CREATE TABLE `money_entries` (
 --> statement-breakpoint
 CREATE INDEX `money_entries_by_date` ON `money_entries` (`date`);--> statement-breakpoint
 CREATE INDEX `money_entries_by_kind` ON `money_entries` (`kind`,`date`);--> statement-breakpoint
-CREATE INDEX `money_entries_by_booking` ON `money_entries` (`booking_id`);--> statement-breakpoint
+CREATE INDEX `money_entries_by_booking` ON `money_entries` (`booking_id`,`kind`);--> statement-breakpoint
 CREATE TABLE `band_members` (
 	`band_id` text NOT NULL,
 	`person_id` text NOT NULL,

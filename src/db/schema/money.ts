@@ -62,6 +62,6 @@ export const moneyEntries = sqliteTable(
   (table) => [
     index('money_entries_by_date').on(table.date),
     index('money_entries_by_kind').on(table.kind, table.date),
-    index('money_entries_by_booking').on(table.bookingId),
+    index('money_entries_by_booking').on(table.bookingId, table.kind),
   ],
 );

@@ -94,10 +94,10 @@ export async function getBookingDraft(
 }
 
 export function listRecentVenues(context: ServiceContext) {
-  return context.database.runQuery((db) => selectRecentlyBookedVenues(db, shiftDate(getToday(context), 30)));
+  return context.database.runQuery((db) => selectRecentlyBookedVenues(db, context.ports.device.getNowMs()));
 }
 
-interface BookingSlot extends Omit<BookingTimes, 'timeZone'> {
+export interface BookingSlot extends Omit<BookingTimes, 'timeZone'> {
   venueId: string;
   /** The booking that is being edited. */
   bookingId?: string;

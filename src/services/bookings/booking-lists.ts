@@ -1,5 +1,6 @@
 import { matchAll, matchDatedBy, matchDateRange, matchUpcoming, matchVenue } from '@/db/booking-conditions';
-import { hasBookings, selectBookingSummaries, sumBookingPay } from '@/db/bookings';
+import { matchBookingText, selectBookingSummaries, sumBookingPay } from '@/db/bookings';
+import { countVenues } from '@/db/venues';
 import { type CalendarMonth, getMonthRange, shiftDate } from '@/lib/calendar-date';
 import type { Page } from '@/lib/page';
 
@@ -32,7 +33,7 @@ export function getScheduleOverview(context: ServiceContext) {
       page: { offset: 0, limit: 1 },
     });
     return {
-      hasBookings: await hasBookings(db),
+      hasVenues: (await countVenues(db)) > 0,
       nextBooking: next ? await loadBookingView(context, db, next.id) : null,
     };
   });
@@ -46,4 +47,12 @@ export function listVenueBookings({ database }: ServiceContext, venueId: string,
   return database.runQuery((db) =>
     selectBookingSummaries(db, matchVenue(venueId), { isNewestFirst: true, page }),
   );
+}
+
+/** The bookings closest to now, past or future, come first. */
+export function listBookingChoices(context: ServiceContext, searchText: string, page: Page) {
+  return context.database.runQuery((db) => {
+    const condition = searchText.trim() === '' ? undefined : matchBookingText(db, searchText);
+    return selectBookingSummaries(db, condition, { nearestToMs: context.ports.device.getNowMs(), page });
+  });
 }

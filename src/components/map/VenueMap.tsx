@@ -1,0 +1,3 @@
+export function VenueMap(props: { onAddVenue: () => void }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { BookingProps } from '../bookings/sheet/booking-props';
+
+export function BookingSetlistCard(props: BookingProps) {
+  return null;
+}

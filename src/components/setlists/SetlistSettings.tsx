@@ -1,0 +1,3 @@
+export function SetlistSettings() {
+  return null;
+}

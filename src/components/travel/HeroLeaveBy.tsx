@@ -1,0 +1,5 @@
+import type { BookingProps } from '../bookings/sheet/booking-props';
+
+export function HeroLeaveBy(props: BookingProps) {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { useHasFeature } from '@/state/tier';
+
+import { Chip } from '../Chip';
+import { ChipScroller } from '../ChipScroller';
+import type { FieldProps } from '../forms/field-props';
+import { TextField } from '../forms/TextField';
+import { LockedRow } from '../LockedRow';
+import { NotificationNotice } from '../reminders/NotificationNotice';
+
+const PRESETS = [
+  { value: '', label: 'None' },
+  { value: '3', label: '3 days' },
+  { value: '7', label: '1 week' },
+  { value: '14', label: '2 weeks' },
+  { value: '30', label: '1 month' },
+];
+
+/** The form's value is a number of days as typed, or "" for no reminder. */
+export function FollowUpField<Values extends FieldValues, Input>(props: FieldProps<Values, Input>) {
+  const { field } = useController(props);
+  if (!useHasFeature('outreachReminders'))
+    return <LockedRow feature="outreachReminders" title="Follow-up reminder" />;
+  return (
+    <>
+      <TextField {...props} content="integer" placeholder="No reminder" suffix="days" />
+      <ChipScroller>
+        {PRESETS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            color="date"
+            isSelected={field.value === value}
+            onPress={() => field.onChange(value)}
+          />
+        ))}
+      </ChipScroller>
+      {field.value !== '' && <NotificationNotice />}
+    </>
+  );
+}
