@@ -1,0 +1,3 @@
+import type { AppIcons } from '@/ports/app-icons';
+
+export const appIcons: AppIcons = {};

@@ -1,0 +1,3 @@
+import type { BackgroundTasks } from '@/ports/background-tasks';
+
+export const backgroundTasks: BackgroundTasks = {};

@@ -1,0 +1,3 @@
+import type { Crypto } from '@/ports/crypto';
+
+export const crypto: Crypto = {};

@@ -1,0 +1,3 @@
+import type { DeviceCalendar } from '@/ports/device-calendar';
+
+export const deviceCalendar: DeviceCalendar = {};

@@ -1,0 +1,3 @@
+import type { Locator } from '@/ports/locator';
+
+export const locator: Locator = {};

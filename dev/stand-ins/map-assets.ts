@@ -1,0 +1,3 @@
+import type { MapAssets } from '@/ports/map-assets';
+
+export const mapAssets: MapAssets = {};

@@ -1,0 +1,3 @@
+import type { PhotoCapture } from '@/ports/photo-capture';
+
+export const photoCapture: PhotoCapture = {};

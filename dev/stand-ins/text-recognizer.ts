@@ -1,0 +1,3 @@
+import type { TextRecognizer } from '@/ports/text-recognizer';
+
+export const textRecognizer: TextRecognizer = {};
