@@ -1,0 +1,5 @@
+import type { AppIcons } from '@/ports/app-icons';
+
+export function createFakeAppIcons(): AppIcons {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackgroundTasks } from '@/ports/background-tasks';
+
+export function createFakeBackgroundTasks(): BackgroundTasks {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Crypto } from '@/ports/crypto';
+
+export function createFakeCrypto(): Crypto {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DeviceCalendar } from '@/ports/device-calendar';
+
+export function createFakeDeviceCalendar(): DeviceCalendar {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FilePicker } from '@/ports/file-picker';
+
+export function createFakeFilePicker(): FilePicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Locator } from '@/ports/locator';
+
+export function createFakeLocator(): Locator {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapAssets } from '@/ports/map-assets';
+
+export function createFakeMapAssets(): MapAssets {
+  return {};
+}

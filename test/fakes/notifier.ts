@@ -1,0 +1,5 @@
+import type { Notifier } from '@/ports/notifier';
+
+export function createFakeNotifier(): Notifier {
+  return {};
+}

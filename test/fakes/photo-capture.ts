@@ -1,0 +1,5 @@
+import type { PhotoCapture } from '@/ports/photo-capture';
+
+export function createFakePhotoCapture(): PhotoCapture {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TextRecognizer } from '@/ports/text-recognizer';
+
+export function createFakeTextRecognizer(): TextRecognizer {
+  return {};
+}

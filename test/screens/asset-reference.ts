@@ -1,0 +1,2 @@
+/** What Metro resolves a binary asset to. */
+export default 1;
