@@ -1,7 +1,9 @@
 import path from 'node:path';
 
-/** A failure that the operator can correct from its message alone. */
-export class OperatorError extends Error {}
+/** A failure that the operator can correct from its message alone, so it has no stack frames. */
+export class OperatorError extends Error {
+  override stack = this.toString();
+}
 
 /** Runs the body of a command-line entry point, and exits with status 1 if it fails. */
 export function runCommand(main: () => Promise<void>): void {

@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { startRegionServer } from './region-server';
 import { TestClient } from './test-client';
 import { TEST_POINTS } from './test-region';
+import { calculateDistanceKm } from '../../server/src/coordinates';
 
 let client: TestClient;
 
@@ -81,6 +82,13 @@ describe('named places', () => {
 });
 
 describe('outside the imported data', () => {
+  test('prefers the postal town to a larger namesake in its state', async () => {
+    const town = await client.geocode('Troy, PA');
+    const zipCentre = await client.geocode('16947');
+
+    expect(calculateDistanceKm(town.body, zipCentre.body)).toBeLessThan(10);
+  });
+
   test.each([
     ['10014', 'New York, NY 10014', 'postcode', 'America/New_York'],
     ['100 W Houston 10012', 'New York, NY 10012', 'postcode', 'America/New_York'],
@@ -102,6 +110,7 @@ describe('outside the imported data', () => {
     ['Torstraße 5, 10119 Berlin, Germany', 'Berlin, Germany'],
     ['Berlin, Germany 10119', 'Berlin, Germany'],
     ['Atlanta, Georgia 30303', 'Atlanta, GA 30303'],
+    ['12 Main St, Port Washington 11050', 'Port Washington, NY 11050'],
     ['San Juan, PR', 'San Juan, Puerto Rico'],
   ])('reads the town of %j as %s', async (text, formattedAddress) => {
     expect((await client.geocode(text)).body).toMatchObject({ formattedAddress });

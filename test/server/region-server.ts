@@ -4,8 +4,10 @@ import path from 'node:path';
 
 import { OpenMeteoMock } from './open-meteo-mock';
 import { writeOsmFile } from './osm-writer';
+import { createTestDatabase } from './test-database';
 import { buildAustinElements, buildRoundRockElements } from './test-region';
-import { startTestServer, type TestServer } from './test-server';
+import { startServerInstance, type TestServer } from './test-server';
+import { dropDatabase } from '../../dev/server/database';
 import { importOsm } from '../../server/src/import/import-osm';
 
 export interface RegionServer extends TestServer {
@@ -16,9 +18,10 @@ export interface RegionServer extends TestServer {
 
 /** Starts the real server with every route in service: the test region is imported, and Open-Meteo is mocked. */
 export async function startRegionServer(): Promise<RegionServer> {
+  const databaseUrl = await createTestDatabase();
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'showtally-region-'));
   const openMeteo = new OpenMeteoMock();
-  const server = await startTestServer({
+  const server = await startServerInstance(databaseUrl, {
     ROUTING_DATA_DIRECTORY: dataDirectory,
     FORECAST_URL: await openMeteo.start(),
   });
@@ -27,11 +30,12 @@ export async function startRegionServer(): Promise<RegionServer> {
   const roundRockPath = path.join(dataDirectory, 'round-rock.osm.pbf');
   await writeOsmFile(austinPath, buildAustinElements());
   await writeOsmFile(roundRockPath, buildRoundRockElements());
-  await importOsm({ databaseUrl: server.databaseUrl, dataDirectory, filePaths: [austinPath, roundRockPath] });
+  await importOsm({ databaseUrl, dataDirectory, filePaths: [austinPath, roundRockPath] });
 
   async function stop(): Promise<void> {
     await server.stop();
     await openMeteo.stop();
+    await dropDatabase(databaseUrl);
     await rm(dataDirectory, { recursive: true });
   }
   return { ...server, dataDirectory, openMeteo, stop };

@@ -7,7 +7,9 @@ import {
   type Town,
 } from './gazetteer-data';
 import { normalizeWords } from './normalize';
+import { calculateDistanceKm } from '../coordinates';
 
+const POSTAL_TOWN_RADIUS_KM = 40;
 const TOWN_KEY_ALIASES = new Map([
   ['newyorkcity', 'newyork'],
   ['nyc', 'newyork'],
@@ -35,33 +37,45 @@ export function parseTownKey(townName: string): string {
   return createTownKey(normalizeWords(townName));
 }
 
-function buildGazetteer(): Gazetteer {
-  const zipCentres = readZipCentres();
-  const townsByPopulation = readTowns().sort((first, second) => second.population - first.population);
-  // GeoNames omits towns of under 1,000 people, but most have a ZIP code.
-  const postalTowns = zipCentres.map(({ lat, lng, town, regionCode }) => ({
-    lat,
-    lng,
-    town,
-    regionCode,
-    population: 0,
-  }));
+function indexTowns(zipCentres: Locality[]): Map<string, Town[]> {
+  const zipCentresByKey = new Map<string, Locality[]>();
+  for (const centre of zipCentres) {
+    const key = parseTownKey(centre.town);
+    zipCentresByKey.set(key, [...(zipCentresByKey.get(key) ?? []), centre]);
+  }
 
   const townsByKey = new Map<string, Town[]>();
-  for (const town of [...townsByPopulation, ...postalTowns]) {
-    const key = parseTownKey(town.town);
+  function addFirstOfRegion(key: string, town: Town): void {
     const namesakes = townsByKey.get(key) ?? [];
     if (!namesakes.some(({ regionCode }) => regionCode === town.regionCode))
       townsByKey.set(key, namesakes.concat(town));
   }
 
+  for (const town of readTowns().sort((first, second) => second.population - first.population)) {
+    const key = parseTownKey(town.town);
+    const centres =
+      zipCentresByKey.get(key)?.filter(({ regionCode }) => regionCode === town.regionCode) ?? [];
+    // Of two towns with one name in a state, an address means the one whose ZIP codes have that name.
+    const isPostalTown = centres.some((centre) => calculateDistanceKm(centre, town) <= POSTAL_TOWN_RADIUS_KM);
+    if (isPostalTown || centres.length === 0) addFirstOfRegion(key, town);
+  }
+  // GeoNames omits towns of under 1,000 people, but most have a ZIP code.
+  for (const [key, centres] of zipCentresByKey) {
+    for (const { lat, lng, town, regionCode } of centres)
+      addFirstOfRegion(key, { lat, lng, town, regionCode, population: 0 });
+  }
+  return townsByKey;
+}
+
+function buildGazetteer(): Gazetteer {
+  const zipCentres = readZipCentres();
   const areaCodesByName = new Map<string, string[]>();
   for (const area of readAreaNames()) {
     const name = normalizeWords(area.name).join(' ');
     areaCodesByName.set(name, [...(areaCodesByName.get(name) ?? []), area.code]);
   }
   return {
-    townsByKey,
+    townsByKey: indexTowns(zipCentres),
     areaCodesByName,
     zipCentres: new Map(zipCentres.map((centre) => [centre.postcode, centre])),
   };

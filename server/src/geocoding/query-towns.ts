@@ -12,6 +12,7 @@ const DOMINANT_POPULATION_RATIO = 10;
 const NEARBY_ZIP_DISTANCE_KM = 3;
 /** In a name of several words, a typo is also corrected in "San" or "New". */
 const MIN_TOWN_WORD_LENGTH = 3;
+const MAX_MISSPELLED_TOWN_LENGTH = 30;
 
 /** One interpretation of a query. */
 export interface ParsedQuery {
@@ -30,7 +31,8 @@ function findTownsInArea(townWords: string[], split: AreaSplit): Town[] {
 
 /** Corrects one typo in a name that no town has. Returns no towns when the correction is ambiguous. */
 function findMisspelledTowns(townWords: string[], split: AreaSplit): Town[] {
-  if (findTowns(createTownKey(townWords)).length > 0) return [];
+  const townKey = createTownKey(townWords);
+  if (townKey.length > MAX_MISSPELLED_TOWN_LENGTH || findTowns(townKey).length > 0) return [];
   const minWordLength = townWords.length > 1 ? MIN_TOWN_WORD_LENGTH : undefined;
   const corrections = townWords
     .flatMap((word, index) =>
@@ -125,6 +127,11 @@ function parseUnknownTown(split: AreaSplit): ParsedQuery | undefined {
   };
 }
 
+/** Reads "Port Washington 11050" as the town that has this ZIP code, and not as Port in Washington. */
+function findTownOfZipCode(splits: AreaSplit[]): ParsedQuery | undefined {
+  return splits.flatMap(parseKnownTowns).find(({ query }) => query.centre?.postcode)?.query;
+}
+
 /** A ZIP code stands for its town. */
 function parseWithoutTown(split: AreaSplit): ParsedQuery {
   const centre = getZipCentre(split);
@@ -152,7 +159,7 @@ export function parseQuery(text: string): ParsedQuery[] {
       if (isCertain) return queries;
     }
     const unknownTown = readsAreaAsTown ? undefined : parseUnknownTown(split);
-    if (unknownTown) return [...queries, unknownTown];
+    if (unknownTown) return [...queries, findTownOfZipCode(splits) ?? unknownTown];
   }
   const bareArea = splits.find((split) => split.segments.length === 0);
   return bareArea ? [parseWithoutTown(bareArea)] : [...queries, ...splits.map(parseWithoutTown).reverse()];
