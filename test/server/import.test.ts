@@ -3,11 +3,11 @@ import path from 'node:path';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { writeOsmFile } from './osm-writer';
+import { writeOsmFile } from './osm-builder';
 import { type RegionServer, startRegionServer } from './region-server';
 import { spawnEntryPoint } from './server-process';
 import { TestClient } from './test-client';
-import { buildRoundRockElements, TEST_POINTS } from './test-region';
+import { AUSTIN_TILE_PATH, buildRoundRockElements, TEST_POINTS } from './test-region';
 import { LOCK_CLASSES, runWithConnection } from '../../server/src/db/database';
 import { importOsm } from '../../server/src/import/import-osm';
 
@@ -26,8 +26,8 @@ function getDataPath(fileName: string): string {
   return path.join(server.dataDirectory, fileName);
 }
 
-function importFile(fileName: string): Promise<number> {
-  return importOsm({ ...server, filePaths: [getDataPath(fileName)] });
+function importFiles(...fileNames: string[]): Promise<number> {
+  return importOsm({ ...server, filePaths: fileNames.map(getDataPath) });
 }
 
 /** Sends enough route requests to reach each of Valhalla's threads. */
@@ -53,7 +53,7 @@ describe('a failed import', () => {
   ])('names a file that is %s, and leaves the previous data in service', async (_, damage) => {
     await writeFile(getDataPath('bad.osm.pbf'), damage(await readFile(getDataPath('round-rock.osm.pbf'))));
 
-    await expect(importFile('bad.osm.pbf')).rejects.toThrow(
+    await expect(importFiles('bad.osm.pbf')).rejects.toThrow(
       'bad.osm.pbf is missing, truncated or not an OSM',
     );
 
@@ -64,21 +64,33 @@ describe('a failed import', () => {
     const nodes = buildRoundRockElements().filter(({ type }) => type === 'node');
     await writeOsmFile(getDataPath('nodes.osm.pbf'), nodes);
 
-    await expect(importFile('nodes.osm.pbf')).rejects.toThrow('roads');
+    await expect(importFiles('nodes.osm.pbf')).rejects.toThrow('roads');
 
     expect(await probeAustin()).toEqual(AUSTIN_IN_SERVICE);
   });
 
   test('names a missing file', async () => {
-    await expect(importFile('absent.osm.pbf')).rejects.toThrow('absent.osm.pbf is missing');
+    await expect(importFiles('absent.osm.pbf')).rejects.toThrow('absent.osm.pbf is missing');
   });
 
   test('refuses to run beside another import', async () => {
     await runWithConnection(server.databaseUrl, async (otherImport) => {
       await otherImport.query('SELECT pg_advisory_lock($1, 0)', [LOCK_CLASSES.osmImport]);
 
-      await expect(importFile('austin.osm.pbf')).rejects.toThrow('Another import is running');
+      await expect(importFiles('austin.osm.pbf')).rejects.toThrow('Another import is running');
     });
+  });
+});
+
+describe('overlapping files', () => {
+  beforeAll(startServer);
+
+  test('add a shared road once', async () => {
+    const expectedTile = await client.getText(AUSTIN_TILE_PATH);
+
+    await importFiles('austin.osm.pbf', 'round-rock.osm.pbf', 'austin.osm.pbf');
+
+    expect(await client.getText(AUSTIN_TILE_PATH)).toBe(expectedTile);
   });
 });
 
@@ -87,7 +99,7 @@ describe('the command, run beside a live server with a path relative to the user
 
   beforeAll(startServer);
   beforeAll(async () => {
-    await importFile('austin.osm.pbf');
+    await importFiles('austin.osm.pbf');
     await probeAustin();
     const environment = {
       DATABASE_URL: server.databaseUrl,

@@ -1,7 +1,8 @@
 import { type Coordinate } from '../../server/src/coordinates';
 import { type OsmElement, type OsmTags } from '../../server/src/import/osm-file';
+import { writeOsmBatches } from '../../server/src/import/osm-writer';
 
-export const BLOCK_DEGREES = 0.002;
+const BLOCK_DEGREES = 0.002;
 
 /** Returns the point of a street grid that is `row` blocks north and `column` blocks east of `origin`. */
 export function getGridPoint(origin: Coordinate, row: number, column: number): Coordinate {
@@ -9,6 +10,10 @@ export function getGridPoint(origin: Coordinate, row: number, column: number): C
     lat: Number((origin.lat + row * BLOCK_DEGREES).toFixed(6)),
     lng: Number((origin.lng + column * BLOCK_DEGREES).toFixed(6)),
   };
+}
+
+export function writeOsmFile(filePath: string, elements: OsmElement[]): Promise<void> {
+  return writeOsmBatches(filePath, (type) => [elements.filter((element) => element.type === type)]);
 }
 
 /** Collects OSM elements. Each `add` method returns the id of the element that it adds. */
@@ -28,7 +33,7 @@ export class OsmBuilder {
   }
 
   addMultipolygon(outerWayId: number, tags: OsmTags): number {
-    const members = [{ type: 'way', ref: outerWayId, role: 'outer' }];
+    const members = [{ type: 'way' as const, ref: outerWayId, role: 'outer' }];
     this.elements.push({
       type: 'relation',
       id: this.nextId,

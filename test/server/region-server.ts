@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { OpenMeteoMock } from './open-meteo-mock';
-import { writeOsmFile } from './osm-writer';
+import { writeOsmFile } from './osm-builder';
 import { createTestDatabase } from './test-database';
 import { buildAustinElements, buildRoundRockElements } from './test-region';
 import { startServerInstance, type TestServer } from './test-server';

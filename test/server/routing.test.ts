@@ -4,11 +4,10 @@ import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { type RegionServer, startRegionServer } from './region-server';
 import { readResult, TestClient } from './test-client';
-import { TEST_POINTS } from './test-region';
+import { AUSTIN_TILE_PATH, TEST_POINTS } from './test-region';
 import { startServerInstance } from './test-server';
 
 const { blueHeron, pecan500, cedarEast, cedarWest, outsideRoads, roundRockPecan100 } = TEST_POINTS;
-const AUSTIN_TILE_PATH = '/tiles/14/3743/6745';
 
 let server: RegionServer;
 let client: TestClient;

@@ -25,6 +25,8 @@ export const TEST_POINTS = {
   outsideRoads: getGridPoint(AUSTIN, 0, -26),
 };
 
+export const AUSTIN_TILE_PATH = '/tiles/14/3743/6745';
+
 function createStreetTags(name: string): OsmTags {
   return { highway: 'residential', maxspeed: '40', oneway: name === 'Cedar Street' ? 'yes' : 'no', name };
 }

@@ -6,11 +6,14 @@ import { OSMTransform } from 'osm-pbf-parser-node';
 
 import { OperatorError } from '../command';
 
+/** In the order in which a sorted file holds them. */
+export const ELEMENT_TYPES = ['node', 'way', 'relation'] as const;
+
 export type OsmTags = Record<string, string | undefined>;
 export type OsmElement = { id: number; tags?: OsmTags } & (
   | { type: 'node'; lat: number; lon: number }
   | { type: 'way'; refs: number[] }
-  | { type: 'relation'; members: { type: string; ref: number; role: string }[] }
+  | { type: 'relation'; members: { type: (typeof ELEMENT_TYPES)[number]; ref: number; role: string }[] }
 );
 
 const PROGRESS_STEP_PERCENT = 20;

@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { mergeOsmFiles } from './osm-merge';
 import { OperatorError } from '../command';
 import { createBuildConfig } from '../routing/valhalla-config';
 
@@ -14,13 +15,13 @@ function getBuilderPath(): string {
 }
 
 /** Runs Valhalla's builder directly, because the package's wrapper exits with 0 after a crash. */
-export async function buildRoutingTiles(
-  filePaths: string[],
+async function runBuilder(
+  filePath: string,
   tileDirectory: string,
   onProgress: (message: string) => void,
 ): Promise<void> {
   const config = JSON.stringify(createBuildConfig(tileDirectory));
-  const builder = spawn(getBuilderPath(), ['--inline-config', config, ...filePaths]);
+  const builder = spawn(getBuilderPath(), ['--inline-config', config, filePath]);
   createInterface(builder.stdout).on('line', (line) => {
     const step = /\[TIMING\] \S*::(.*)|\[ERROR\] (.*)/.exec(line);
     if (step) onProgress(`Building roads: ${step[1] ?? step[2]}`);
@@ -36,4 +37,19 @@ export async function buildRoutingTiles(
   const fileNames = await readdir(tileDirectory, { recursive: true });
   if (!fileNames.some((name) => name.endsWith('.gph')))
     throw new OperatorError('The files contain no roads for cars.');
+}
+
+/** Merges several files first, because Valhalla duplicates the roads that they share and then misroutes. */
+export async function buildRoutingTiles(
+  filePaths: string[],
+  tileDirectory: string,
+  onProgress: (message: string) => void,
+): Promise<void> {
+  const [firstPath] = filePaths;
+  if (firstPath && filePaths.length === 1) return runBuilder(firstPath, tileDirectory, onProgress);
+
+  const mergedPath = path.join(tileDirectory, 'merged.osm.pbf');
+  await mergeOsmFiles(filePaths, mergedPath, onProgress);
+  await runBuilder(mergedPath, tileDirectory, onProgress);
+  await rm(mergedPath);
 }

@@ -3,12 +3,12 @@ import { deflateSync } from 'node:zlib';
 
 import Pbf from 'pbf';
 
-import { type OsmElement } from '../../server/src/import/osm-file';
+import { ELEMENT_TYPES, type OsmElement } from './osm-file';
 
 // The field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
-const ELEMENT_TYPES = ['node', 'way', 'relation'];
 const GROUP_FIELDS = { node: 1, way: 3, relation: 4 };
-const BLOCK_ELEMENT_COUNT = 8000;
+/** Keeps a block of long ways or relations under the format's limit of 32 MiB. */
+const BLOCK_ELEMENT_COUNT = 2000;
 const COORDINATE_UNITS_PER_DEGREE = 10_000_000;
 
 function encodeMessage(writeFields: (message: Pbf) => void): Uint8Array {
@@ -83,20 +83,22 @@ function frameBlock(type: 'OSMHeader' | 'OSMData', block: Uint8Array): Buffer {
   return Buffer.concat([headerLength, header, blob]);
 }
 
-function* encodeFile(elements: OsmElement[]): Generator<Buffer> {
+/** Returns the elements of one type in batches, in ascending order of id. */
+type BatchSource = (type: OsmElement['type']) => AsyncIterable<OsmElement[]> | Iterable<OsmElement[]>;
+
+async function* encodeFile(readBatches: BatchSource): AsyncGenerator<Buffer> {
   const headerBlock = encodeMessage((message) => message.writeStringField(4, 'OsmSchema-V0.6'));
   yield frameBlock('OSMHeader', headerBlock);
   for (const type of ELEMENT_TYPES) {
-    const sorted = elements
-      .filter((element) => element.type === type)
-      .sort((first, second) => first.id - second.id);
-    for (let start = 0; start < sorted.length; start += BLOCK_ELEMENT_COUNT) {
-      yield frameBlock('OSMData', encodeDataBlock(sorted.slice(start, start + BLOCK_ELEMENT_COUNT)));
+    for await (const batch of readBatches(type)) {
+      for (let start = 0; start < batch.length; start += BLOCK_ELEMENT_COUNT) {
+        yield frameBlock('OSMData', encodeDataBlock(batch.slice(start, start + BLOCK_ELEMENT_COUNT)));
+      }
     }
   }
 }
 
-/** Writes `elements` as an OSM PBF file, sorted by type and id as Valhalla requires. */
-export function writeOsmFile(filePath: string, elements: OsmElement[]): Promise<void> {
-  return writeFile(filePath, encodeFile(elements));
+/** Writes an OSM PBF file. Memory holds one batch. */
+export function writeOsmBatches(filePath: string, readBatches: BatchSource): Promise<void> {
+  return writeFile(filePath, encodeFile(readBatches));
 }
