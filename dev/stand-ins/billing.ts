@@ -1,22 +1,25 @@
-import { type Tier, TIERS } from '@/lib/tiers';
+import { getOwnedTier, NO_PURCHASES, type Purchases } from '@/lib/billing/purchases';
 import type { Billing } from '@/ports/billing';
 import type { KeyValueStore } from '@/ports/key-value-store';
 
-const TIER_KEY = 'instant-billing-tier';
+const PURCHASES_KEY = 'instant-billing-purchases';
 
-/** Grants every purchase at once, and keeps the tier in `store`. */
+/** Grants every purchase at once, and keeps it in `store`. */
 export function createInstantBilling(store: KeyValueStore): Billing {
-  async function readTier(): Promise<Tier> {
-    const storedTier = await store.getItem(TIER_KEY);
-    return TIERS.find((tier) => tier === storedTier) ?? 'free';
+  async function getPurchases(): Promise<Purchases> {
+    return { ...NO_PURCHASES, ...JSON.parse((await store.getItem(PURCHASES_KEY)) ?? '{}') };
   }
 
   return {
     async purchase(tier) {
-      await store.setItem(TIER_KEY, tier);
+      await store.setItem(PURCHASES_KEY, JSON.stringify({ ...(await getPurchases()), [tier]: 'owned' }));
       return 'purchased';
     },
-    restore: readTier,
-    currentTier: readTier,
+    restore: async () => 'restored',
+    currentTier: async () => getOwnedTier(await getPurchases()),
+    getPurchases,
+    refreshPurchases: async () => undefined,
+    fetchPrices: async () => ({ prices: { premium: '$24.99', business: '$39.99' } }),
+    addTransactionListener: () => () => undefined,
   };
 }

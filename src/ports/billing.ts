@@ -1,11 +1,27 @@
+import type { Purchases } from '@/lib/billing/purchases';
 import type { PaidTier, Tier } from '@/lib/tiers';
 
-export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'refused' | 'unavailable';
+/** `refused` is a declined payment or a restriction on purchases. */
+export type StoreFailure = 'cancelled' | 'refused' | 'offline' | 'unavailable';
+
+export type PurchaseOutcome = 'purchased' | 'pending' | StoreFailure;
+
+/** Prices are formatted by the store, in the currency of the user's store account. */
+export type PriceResult =
+  | { prices: Record<PaidTier, string>; failure?: undefined }
+  | { prices?: undefined; failure: StoreFailure };
 
 export interface Billing {
   purchase(tier: PaidTier): Promise<PurchaseOutcome>;
-  /** Asks the store for earlier purchases and returns the resulting tier. */
-  restore(): Promise<Tier>;
+  /** Asks the store for earlier purchases. It can ask the user to sign in. */
+  restore(): Promise<'restored' | StoreFailure>;
   /** The last verified tier. It resolves without a network. */
   currentTier(): Promise<Tier>;
+  /** The last verified status of each product. It resolves without a network. */
+  getPurchases(): Promise<Purchases>;
+  /** Verifies the purchases without a prompt. A failure of the store changes nothing. */
+  refreshPurchases(): Promise<void>;
+  fetchPrices(): Promise<PriceResult>;
+  /** Calls `listener` when the store reports a transaction. Returns the function that removes it. */
+  addTransactionListener(listener: () => void): () => void;
 }
