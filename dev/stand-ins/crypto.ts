@@ -1,3 +1,3 @@
-import type { Crypto } from '@/ports/crypto';
+import { createWebCrypto } from './web-crypto';
 
-export const crypto: Crypto = {};
+export const crypto = createWebCrypto(globalThis.crypto);

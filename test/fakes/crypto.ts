@@ -1,5 +1,9 @@
-import type { Crypto } from '@/ports/crypto';
+import { webcrypto } from 'node:crypto';
 
+import type { Crypto } from '@/ports/crypto';
+import { createWebCrypto } from '@dev/stand-ins/web-crypto';
+
+/** Real AES-256-GCM, from Node. */
 export function createFakeCrypto(): Crypto {
-  return {};
+  return createWebCrypto(webcrypto as typeof globalThis.crypto);
 }

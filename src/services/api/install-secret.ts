@@ -1,0 +1,35 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { Mutex } from 'async-mutex';
+
+import { type Credentials, deriveCredentials, SECRET_BYTE_COUNT } from '@/lib/backup/credentials';
+
+import type { ServiceContext } from '../context';
+
+const SECRET_KEY = 'install-secret';
+const secretMutex = new Mutex();
+const credentialCache = new WeakMap<ServiceContext, Credentials>();
+
+/** A failed read rejects. It must not create a secret, which would orphan the backup. */
+async function readOrCreateSecret({ ports }: ServiceContext): Promise<string> {
+  const storedSecret = await ports.secrets.getItem(SECRET_KEY);
+  if (storedSecret !== null) return storedSecret;
+
+  const secret = bytesToHex(ports.crypto.createRandomBytes(SECRET_BYTE_COUNT));
+  await ports.secrets.setItem(SECRET_KEY, secret);
+  return secret;
+}
+
+export function getInstallCredentials(context: ServiceContext): Promise<Credentials> {
+  return secretMutex.runExclusive(async () => {
+    const credentials = credentialCache.get(context) ?? deriveCredentials(await readOrCreateSecret(context));
+    credentialCache.set(context, credentials);
+    return credentials;
+  });
+}
+
+export function replaceInstallSecret(context: ServiceContext, secret: string): Promise<void> {
+  return secretMutex.runExclusive(async () => {
+    await context.ports.secrets.setItem(SECRET_KEY, secret);
+    credentialCache.delete(context);
+  });
+}
