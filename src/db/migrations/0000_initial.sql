@@ -134,6 +134,65 @@ CREATE TABLE `people` (
 );
 --> statement-breakpoint
 CREATE INDEX `people_by_name` ON `people` (`is_archived`,`search_text`);--> statement-breakpoint
+CREATE TABLE `booking_setlists` (
+	`booking_id` text PRIMARY KEY NOT NULL,
+	`setlist_id` text NOT NULL,
+	FOREIGN KEY (`booking_id`) REFERENCES `bookings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`setlist_id`) REFERENCES `setlists`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `booking_setlists_by_setlist` ON `booking_setlists` (`setlist_id`);--> statement-breakpoint
+CREATE TABLE `setlist_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`section_id` text NOT NULL,
+	`song_id` text NOT NULL,
+	`sort_index` integer NOT NULL,
+	FOREIGN KEY (`section_id`) REFERENCES `setlist_sections`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `setlist_entries_by_section` ON `setlist_entries` (`section_id`,`sort_index`);--> statement-breakpoint
+CREATE INDEX `setlist_entries_by_song` ON `setlist_entries` (`song_id`);--> statement-breakpoint
+CREATE TABLE `setlist_sections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`setlist_id` text NOT NULL,
+	`name` text NOT NULL,
+	`is_collapsed` integer NOT NULL,
+	`sort_index` integer NOT NULL,
+	FOREIGN KEY (`setlist_id`) REFERENCES `setlists`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `setlist_sections_by_setlist` ON `setlist_sections` (`setlist_id`,`sort_index`);--> statement-breakpoint
+CREATE TABLE `setlists` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `setlists_by_update` ON `setlists` (`updated_at_ms`);--> statement-breakpoint
+CREATE TABLE `songs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`artist` text NOT NULL,
+	`key` text NOT NULL,
+	`genre` text NOT NULL,
+	`tuning` text NOT NULL,
+	`duration_seconds` integer,
+	`tempo_bpm` integer,
+	`normalized_title` text NOT NULL,
+	`normalized_artist` text NOT NULL,
+	`normalized_genre` text NOT NULL,
+	`search_text` text NOT NULL,
+	`notes` text NOT NULL,
+	`lyrics` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `songs_by_search_text` ON `songs` (`search_text`);--> statement-breakpoint
+CREATE INDEX `songs_by_title` ON `songs` (`normalized_title`);--> statement-breakpoint
+CREATE INDEX `songs_by_artist` ON `songs` (`normalized_artist`,`search_text`);--> statement-breakpoint
+CREATE INDEX `songs_by_genre` ON `songs` (`normalized_genre`,`search_text`);--> statement-breakpoint
+CREATE INDEX `songs_by_key` ON `songs` (`key`,`search_text`);--> statement-breakpoint
 CREATE TABLE `contacts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`venue_id` text NOT NULL,
