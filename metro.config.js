@@ -4,5 +4,6 @@ const config = getDefaultConfig(__dirname);
 
 // The map's tile archive, and the text recognizer's engine and language data.
 config.resolver.assetExts.push('pmtiles', 'wasm', 'gz');
+config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
 
 module.exports = config;

@@ -7,5 +7,6 @@ const productionConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts = productionConfig.resolver.assetExts;
+config.transformer.babelTransformerPath = productionConfig.transformer.babelTransformerPath;
 
 module.exports = config;
