@@ -58,6 +58,8 @@ function buildSampleVenue(
     latitude: town.latitude + (random.getFraction() - 0.5) / 60,
     longitude: town.longitude + (random.getFraction() - 0.5) / 60,
     timeZone: 'America/Los_Angeles',
+    pinPrecision: status === 'potential' && index % 2 === 1 ? 'town' : 'address',
+    locatedAtMs: 0,
     lastOutreachDate:
       status === 'potential'
         ? null

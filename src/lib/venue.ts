@@ -14,14 +14,25 @@ export const VENUE_STATUS_LABELS: Record<VenueStatus, string> = {
   completed: 'Completed',
 };
 
-export interface Venue {
-  id: string;
-  name: string;
-  address: string;
-  /** The coordinates and `timeZone` are null until the address is geocoded or a pin is placed. */
+export const MATCH_PRECISIONS = ['address', 'place', 'street', 'postcode', 'town'] as const;
+
+/** What the geocoder matched, or `manual` for a pin that the user placed. */
+export type PinPrecision = (typeof MATCH_PRECISIONS)[number] | 'manual';
+
+/** Every field is null until the address is geocoded or a pin is placed. */
+export interface VenueLocation {
   latitude: number | null;
   longitude: number | null;
   timeZone: string | null;
+  pinPrecision: PinPrecision | null;
+  /** When the current address was geocoded, with or without a match, or pinned by the user. */
+  locatedAtMs: number | null;
+}
+
+export interface Venue extends VenueLocation {
+  id: string;
+  name: string;
+  address: string;
   isOutdoor: boolean;
   status: VenueStatus;
   typicalPayCents: number | null;
@@ -79,7 +90,18 @@ export function getVenueFormValues(venue: Partial<Venue>): VenueFormValues {
   };
 }
 
-const UNKNOWN_LOCATION = { latitude: null, longitude: null, timeZone: null };
+export const UNKNOWN_LOCATION: VenueLocation = {
+  latitude: null,
+  longitude: null,
+  timeZone: null,
+  pinPrecision: null,
+  locatedAtMs: null,
+};
+
+/** Whether the pin marks only the venue's street, ZIP code or town. */
+export function isPinApproximate({ pinPrecision }: Pick<VenueLocation, 'pinPrecision'>): boolean {
+  return pinPrecision === 'street' || pinPrecision === 'postcode' || pinPrecision === 'town';
+}
 
 export function buildVenue(id: string, input: VenueInput, createdAtMs: number): Venue {
   return {
@@ -93,9 +115,11 @@ export function buildVenue(id: string, input: VenueInput, createdAtMs: number): 
   };
 }
 
-/** A changed address clears the location that was derived from the previous one. */
+/** A changed address clears a geocoded location. A manual pin is kept, until the user checks it. */
 export function applyVenueInput(venue: Venue, input: VenueInput): Venue {
-  return { ...venue, ...input, ...(input.address !== venue.address && UNKNOWN_LOCATION) };
+  if (input.address === venue.address) return { ...venue, ...input };
+  if (venue.pinPrecision === 'manual') return { ...venue, ...input, locatedAtMs: null };
+  return { ...venue, ...input, ...UNKNOWN_LOCATION };
 }
 
 const STREET_OR_UNIT = /\d|^(suite|ste|unit|apt|floor)\b/i;
@@ -116,7 +140,9 @@ export function getStatusAfterBookingClosed(
   return bookingCounts.completed > 0 ? 'completed' : 'contacted';
 }
 
-/** What the phone's maps app searches for. */
+/** What the phone's maps app searches for: a manual pin, unless the address changed after it was placed. */
 export function getVenueDestination(venue: Venue): string {
+  const hasCurrentManualPin = venue.pinPrecision === 'manual' && venue.locatedAtMs !== null;
+  if (hasCurrentManualPin) return `${venue.latitude},${venue.longitude}`;
   return venue.address || venue.name;
 }

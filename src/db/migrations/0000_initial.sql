@@ -223,6 +223,8 @@ CREATE TABLE `venues` (
 	`latitude` real,
 	`longitude` real,
 	`time_zone` text,
+	`pin_precision` text,
+	`located_at_ms` integer,
 	`is_outdoor` integer NOT NULL,
 	`status` text NOT NULL,
 	`typical_pay_cents` integer,

@@ -1,7 +1,7 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { OutreachMethod } from '@/lib/outreach';
-import type { VenueStatus } from '@/lib/venue';
+import type { PinPrecision, VenueStatus } from '@/lib/venue';
 
 export const venues = sqliteTable(
   'venues',
@@ -12,6 +12,8 @@ export const venues = sqliteTable(
     latitude: real(),
     longitude: real(),
     timeZone: text(),
+    pinPrecision: text().$type<PinPrecision>(),
+    locatedAtMs: integer(),
     isOutdoor: integer({ mode: 'boolean' }).notNull(),
     status: text().$type<VenueStatus>().notNull(),
     typicalPayCents: integer(),
