@@ -47,6 +47,12 @@ CREATE TABLE `cuts` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `cuts_by_booking` ON `cuts` (`booking_id`,`person_id`);--> statement-breakpoint
 CREATE INDEX `cuts_by_person` ON `cuts` (`person_id`);--> statement-breakpoint
+CREATE TABLE `invoice_numbers` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`number` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `invoice_numbers_number_unique` ON `invoice_numbers` (`number`);--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`booking_id` text NOT NULL,
@@ -55,11 +61,23 @@ CREATE TABLE `invoices` (
 	`due_date` text NOT NULL,
 	`status` text NOT NULL,
 	`reminder_date` text,
+	`bill_to_name` text NOT NULL,
+	`bill_to_address` text NOT NULL,
+	`description` text NOT NULL,
+	`deposit_cents` integer,
+	`extra_lines` text NOT NULL,
+	`note` text NOT NULL,
+	`uncredited_cents` integer NOT NULL,
+	`snapshot` text,
+	`payment_id` text,
+	`entry_id` text,
+	`search_text` text NOT NULL,
 	FOREIGN KEY (`booking_id`) REFERENCES `bookings`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `invoices_number_unique` ON `invoices` (`number`);--> statement-breakpoint
 CREATE INDEX `invoices_by_booking` ON `invoices` (`booking_id`);--> statement-breakpoint
+CREATE INDEX `invoices_by_date` ON `invoices` (`issue_date`,`number`);--> statement-breakpoint
 CREATE TABLE `booking_payments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,

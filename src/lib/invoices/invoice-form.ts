@@ -1,0 +1,88 @@
+import { z } from 'zod';
+
+import {
+  amountOrZeroField,
+  createNameField,
+  createTextField,
+  dateField,
+  positiveAmountField,
+} from '../fields';
+import { formatAmountInput } from '../money';
+import type { Invoice } from './invoice';
+import { invoiceTextField } from './invoice-sender';
+
+const MAX_NUMBER_LENGTH = 30;
+
+export type InvoiceInput = Pick<
+  Invoice,
+  | 'number'
+  | 'issueDate'
+  | 'dueDate'
+  | 'reminderDate'
+  | 'billToName'
+  | 'billToAddress'
+  | 'description'
+  | 'depositCents'
+  | 'extraLines'
+  | 'note'
+>;
+
+export const INVOICE_SCOPE_LABELS = { pay: 'The whole pay', deposit: 'A deposit' };
+
+const fieldsSchema = z.object({
+  // Upper case, so that "inv-7" cannot reuse "INV-7".
+  number: createTextField(MAX_NUMBER_LENGTH).min(1, 'Enter a number.').toUpperCase(),
+  issueDate: dateField,
+  dueDate: dateField,
+  hasReminder: z.boolean(),
+  reminderDate: dateField,
+  billToName: createNameField('Enter who pays.'),
+  billToAddress: invoiceTextField,
+  description: createNameField('Say what the invoice is for.'),
+  scope: z.enum(['pay', 'deposit']),
+  depositCents: amountOrZeroField,
+  extraLines: z.array(
+    z.object({ description: createNameField('Say what this is for.'), amountCents: positiveAmountField }),
+  ),
+  note: invoiceTextField,
+});
+
+export type InvoiceFormValues = z.input<typeof fieldsSchema>;
+
+/** `payCents` is the booking's pay, which a deposit cannot exceed. */
+export function createInvoiceFormSchema(payCents: number) {
+  return fieldsSchema
+    .refine((fields) => fields.dueDate >= fields.issueDate, {
+      path: ['dueDate'],
+      message: 'Choose a day on or after the invoice date.',
+    })
+    .refine(({ scope, depositCents }) => scope === 'pay' || (depositCents > 0 && depositCents <= payCents), {
+      path: ['depositCents'],
+      message: 'Enter an amount up to the gig’s pay.',
+    })
+    .transform(({ scope, hasReminder, ...fields }): InvoiceInput => ({
+      ...fields,
+      reminderDate: hasReminder ? fields.reminderDate : null,
+      depositCents: scope === 'deposit' ? fields.depositCents : null,
+    }));
+}
+
+export function getInvoiceFormValues(input: InvoiceInput): InvoiceFormValues {
+  return {
+    number: input.number,
+    issueDate: input.issueDate,
+    dueDate: input.dueDate,
+    hasReminder: input.reminderDate !== null,
+    reminderDate: input.reminderDate ?? input.issueDate,
+    billToName: input.billToName,
+    billToAddress: input.billToAddress,
+    description: input.description,
+    scope: input.depositCents === null ? 'pay' : 'deposit',
+    depositCents: formatAmountInput(input.depositCents),
+    extraLines: input.extraLines.map((line) => ({
+      ...line,
+      amountCents: formatAmountInput(line.amountCents),
+    })),
+    note: input.note,
+  };
+}

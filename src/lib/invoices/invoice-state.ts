@@ -1,0 +1,78 @@
+import type { CalendarDate } from '../calendar-date';
+import { sumAmountCents } from '../collections';
+import type { InvoiceDetail, InvoiceFigures } from './invoice';
+
+export const INVOICE_STATE_LABELS = {
+  draft: 'Draft',
+  sent: 'Sent',
+  overdue: 'Overdue',
+  paid: 'Paid',
+  writtenOff: 'Written off',
+  cancelled: 'Gig cancelled',
+  void: 'Void',
+};
+
+export type InvoiceState = keyof typeof INVOICE_STATE_LABELS;
+
+export interface InvoiceView extends InvoiceDetail, InvoiceFigures {
+  state: InvoiceState;
+  /** The fee and the extra lines. */
+  totalCents: number;
+  /** What the client still owes on this invoice. */
+  openCents: number;
+  /** The part of `openCents` that is gig pay. The rest is for the extra lines. */
+  openFeeCents: number;
+}
+
+/** A draft follows its booking. A sent invoice keeps its figures. */
+function getFigures(invoice: InvoiceDetail): InvoiceFigures {
+  if (invoice.snapshot) return invoice.snapshot;
+  const feeCents = Math.min(invoice.depositCents ?? Infinity, invoice.booking.payCents);
+  const availableCents = Math.max(0, invoice.receivedCents - invoice.uncreditedCents);
+  return { feeCents, creditedCents: Math.min(availableCents, feeCents + sumAmountCents(invoice.extraLines)) };
+}
+
+/** `unpaidCents` is what the payments leave of the invoice, before a cancellation or write-off. */
+function getState(invoice: InvoiceDetail, unpaidCents: number, today: CalendarDate): InvoiceState {
+  const { booking, snapshot, receivedCents } = invoice;
+  if (invoice.status === 'void') return 'void';
+  if (invoice.isMarkedPaid) return 'paid';
+  if (snapshot && receivedCents >= booking.payCents && receivedCents < snapshot.feeCents) return 'writtenOff';
+  if (snapshot && unpaidCents === 0) return 'paid';
+  if (booking.status === 'cancelled') return 'cancelled';
+  if (invoice.status === 'draft') return 'draft';
+  return invoice.dueDate < today ? 'overdue' : 'sent';
+}
+
+/** Sent, and money is still owed. */
+export function isAwaitingPayment({ state }: Pick<InvoiceView, 'state'>): boolean {
+  return state === 'sent' || state === 'overdue';
+}
+
+/** A booking gets no new invoice while it has an open one, so that no money is billed twice. */
+export function isInvoiceOpen(invoice: Pick<InvoiceView, 'state'>): boolean {
+  return invoice.state === 'draft' || isAwaitingPayment(invoice);
+}
+
+/**
+ * Every payment on the booking counts, wherever it was recorded: first towards the fee, then towards
+ * the extra lines. What is open never exceeds the amount that was sent, and falls with the pay.
+ */
+export function buildInvoiceView(invoice: InvoiceDetail, today: CalendarDate): InvoiceView {
+  const { feeCents, creditedCents } = getFigures(invoice);
+  const extrasCents = sumAmountCents(invoice.extraLines);
+  const paidCents = Math.max(creditedCents, invoice.receivedCents - invoice.uncreditedCents);
+  const feeBalanceCents = Math.min(feeCents, invoice.booking.payCents) - paidCents;
+  const unpaidCents = Math.max(0, feeBalanceCents + Math.max(0, extrasCents - invoice.entryCents));
+  const state = getState(invoice, unpaidCents, today);
+  const isOpen = isInvoiceOpen({ state });
+  return {
+    ...invoice,
+    state,
+    feeCents,
+    creditedCents,
+    totalCents: feeCents + extrasCents,
+    openCents: isOpen ? unpaidCents : 0,
+    openFeeCents: isOpen ? Math.max(0, feeBalanceCents) : 0,
+  };
+}

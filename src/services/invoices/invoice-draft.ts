@@ -1,0 +1,84 @@
+import { selectBookingDetail } from '@/db/booking-details';
+import type { Db } from '@/db/database';
+import { isInvoiceNumberUsed, matchBookingInvoices, selectLastInvoiceNumber } from '@/db/invoices';
+import { selectVenue } from '@/db/venues';
+import type { BookingDetail } from '@/lib/booking';
+import { type CalendarDate, shiftDate } from '@/lib/calendar-date';
+import { sumAmountCents, sumBy } from '@/lib/collections';
+import type { InvoiceInput } from '@/lib/invoices/invoice-form';
+import { FIRST_INVOICE_NUMBER, incrementInvoiceNumber } from '@/lib/invoices/invoice-number';
+import { type InvoiceView, isInvoiceOpen } from '@/lib/invoices/invoice-state';
+
+import { getToday, type ServiceContext } from '../context';
+import { loadInvoiceViews } from './invoice-views';
+
+const DEFAULT_PAYMENT_TERM_DAYS = 14;
+
+/** What the invoice form of one booking starts from. */
+export interface InvoiceDraft {
+  booking: BookingDetail;
+  /** The form edits it if it is a draft. Otherwise it must be paid or voided first. */
+  openInvoice: InvoiceView | undefined;
+  uncreditedCents: number;
+  input: InvoiceInput;
+}
+
+async function loadNextNumber(db: Db): Promise<string> {
+  let number = (await selectLastInvoiceNumber(db)) ?? FIRST_INVOICE_NUMBER;
+  while (await isInvoiceNumberUsed(db, number)) number = incrementInvoiceNumber(number);
+  return number;
+}
+
+/** The payments above the booking's pay that went to the extra lines of `earlierInvoices`. */
+function calculateUncreditedCents(booking: BookingDetail, earlierInvoices: InvoiceView[]): number {
+  const extrasCents = sumBy(
+    earlierInvoices.filter((invoice) => invoice.state === 'paid'),
+    (invoice) => sumAmountCents(invoice.extraLines) - invoice.entryCents,
+  );
+  return Math.max(0, Math.min(extrasCents, sumAmountCents(booking.payments) - booking.payCents));
+}
+
+/** Takes the client from `previousInvoice`, and also its lines when it was voided. */
+async function loadNewInput(
+  db: Db,
+  booking: BookingDetail,
+  previousInvoice: InvoiceView | undefined,
+  today: CalendarDate,
+): Promise<InvoiceInput> {
+  const billedVenue = booking.clientName ? null : await selectVenue(db, booking.venueId);
+  const voidedInvoice = previousInvoice?.state === 'void' ? previousInvoice : undefined;
+  const sendDate = booking.date > today ? booking.date : today;
+  return {
+    number: await loadNextNumber(db),
+    issueDate: today,
+    dueDate: shiftDate(sendDate, DEFAULT_PAYMENT_TERM_DAYS),
+    reminderDate: sendDate,
+    billToName: previousInvoice?.billToName ?? billedVenue?.name ?? booking.clientName,
+    billToAddress: previousInvoice?.billToAddress ?? billedVenue?.address ?? '',
+    description: previousInvoice?.description ?? (booking.title || 'Live performance'),
+    depositCents: voidedInvoice?.depositCents ?? null,
+    extraLines: voidedInvoice?.extraLines ?? [],
+    note: voidedInvoice?.note ?? '',
+  };
+}
+
+export async function loadInvoiceDraft(
+  context: ServiceContext,
+  db: Db,
+  bookingId: string,
+): Promise<InvoiceDraft | null> {
+  const booking = await selectBookingDetail(db, bookingId);
+  if (!booking) return null;
+  const invoices = await loadInvoiceViews(context, db, matchBookingInvoices(bookingId));
+  const openInvoice = invoices.find(isInvoiceOpen);
+  return {
+    booking,
+    openInvoice,
+    uncreditedCents: calculateUncreditedCents(booking, invoices),
+    input: openInvoice ?? (await loadNewInput(db, booking, invoices[0], getToday(context))),
+  };
+}
+
+export function getInvoiceDraft(context: ServiceContext, bookingId: string) {
+  return context.database.runQuery((db) => loadInvoiceDraft(context, db, bookingId));
+}
