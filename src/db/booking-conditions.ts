@@ -1,8 +1,9 @@
-import { and, eq, gt, gte, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, lte, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Booking } from '@/lib/booking';
 import type { CalendarDate, DateRange } from '@/lib/calendar-date';
 
+import { matchIds } from './match-ids';
 import { bookings } from './schema/bookings';
 
 /** A condition on the `bookings` table alone. Undefined matches every booking. */
@@ -13,7 +14,7 @@ export function matchAll(...conditions: BookingCondition[]): BookingCondition {
 }
 
 export function matchBookingIds(ids: string[]): BookingCondition {
-  return inArray(bookings.id, ids);
+  return matchIds(bookings.id, ids);
 }
 
 export function matchVenue(venueId: string): BookingCondition {
@@ -30,6 +31,14 @@ export function matchDatedBy(latestDate: CalendarDate): BookingCondition {
 
 export function matchOpen(): BookingCondition {
   return eq(bookings.status, 'booked');
+}
+
+export function matchCompleted(): BookingCondition {
+  return eq(bookings.status, 'completed');
+}
+
+export function matchStartingAfter(instantMs: number): BookingCondition {
+  return and(matchNotCancelled(), gt(bookings.startsAtMs, instantMs));
 }
 
 export function matchNotCancelled(): BookingCondition {

@@ -5,6 +5,7 @@ import type { Cut, CutDetail } from '@/lib/cuts';
 
 import type { BookingCondition } from './booking-conditions';
 import type { Db } from './database';
+import { matchIds } from './match-ids';
 import { bookings, cuts } from './schema/bookings';
 import { cutPayments } from './schema/money';
 import { people } from './schema/people';
@@ -33,6 +34,10 @@ export function matchPersonInLineup(db: Db, personId: string): BookingCondition 
     bookings.id,
     db.select({ id: cuts.bookingId }).from(cuts).where(eq(cuts.personId, personId)),
   );
+}
+
+export function matchCutIds(db: Db, cutIds: string[]): BookingCondition {
+  return inArray(bookings.id, db.select({ id: cuts.bookingId }).from(cuts).where(matchIds(cuts.id, cutIds)));
 }
 
 export async function countPersonCuts(db: Db, personId: string): Promise<number> {

@@ -1,23 +1,63 @@
-import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, inArray, lte, or, sql } from 'drizzle-orm';
 
-import { splitIntoChunks } from '@/lib/collections';
+import { type CalendarDate, type DateRange, getMonthRange } from '@/lib/calendar-date';
 import {
+  type EntryFilter,
   EXPENSE_CATEGORY_LABELS,
   getMoneyEntryName,
   type MoneyEntry,
   type MoneyEntryKind,
 } from '@/lib/money-entry';
+import type { Page } from '@/lib/page';
 
 import type { Db } from './database';
+import { matchIds } from './match-ids';
 import { bookings } from './schema/bookings';
 import { moneyEntries } from './schema/money';
+import { venues } from './schema/venues';
 import { buildSearchText, omitSearchText } from './search-text';
-import { ROWS_PER_STATEMENT, upsertRows } from './upsert';
+import { upsertRows } from './upsert';
 
 export const moneyEntryColumns = omitSearchText(getTableColumns(moneyEntries));
 
 export async function selectMoneyEntry(db: Db, id: string): Promise<MoneyEntry | null> {
   return (await db.select(moneyEntryColumns).from(moneyEntries).where(eq(moneyEntries.id, id)).get()) ?? null;
+}
+
+function matchEntryDates({ startDate, endDate }: DateRange) {
+  return between(moneyEntries.date, startDate, endDate);
+}
+
+/** Oldest first. */
+export function selectEntriesInRange(db: Db, range: DateRange): Promise<MoneyEntry[]> {
+  return db
+    .select(moneyEntryColumns)
+    .from(moneyEntries)
+    .where(matchEntryDates(range))
+    .orderBy(moneyEntries.date);
+}
+
+/** Newest first. The commission of a gig after `today` is left out, because it does not count yet. */
+export function selectEntryPage(db: Db, filter: EntryFilter, today: CalendarDate, page: Page) {
+  return db
+    .select({
+      ...moneyEntryColumns,
+      bookingName: sql<string | null>`coalesce(nullif(${bookings.title}, ''), ${venues.name})`,
+    })
+    .from(moneyEntries)
+    .leftJoin(bookings, eq(bookings.id, moneyEntries.bookingId))
+    .leftJoin(venues, eq(venues.id, bookings.venueId))
+    .where(
+      and(
+        or(eq(moneyEntries.isAutomatic, false), lte(moneyEntries.date, today)),
+        filter.kind ? eq(moneyEntries.kind, filter.kind) : undefined,
+        filter.category ? eq(moneyEntries.category, filter.category) : undefined,
+        filter.month ? matchEntryDates(getMonthRange(filter.month)) : undefined,
+      ),
+    )
+    .orderBy(desc(moneyEntries.date))
+    .limit(page.limit)
+    .offset(page.offset);
 }
 
 export async function selectLastTripToVenue(db: Db, venueId: string): Promise<MoneyEntry | null> {
@@ -57,7 +97,5 @@ export async function upsertMoneyEntries(db: Db, records: MoneyEntry[]) {
 }
 
 export async function deleteMoneyEntryRows(db: Db, ids: string[]) {
-  for (const chunk of splitIntoChunks(ids, ROWS_PER_STATEMENT)) {
-    await db.delete(moneyEntries).where(inArray(moneyEntries.id, chunk));
-  }
+  if (ids.length > 0) await db.delete(moneyEntries).where(matchIds(moneyEntries.id, ids));
 }

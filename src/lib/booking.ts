@@ -70,3 +70,8 @@ export function getBookingName(booking: Pick<BookingSummary, 'title' | 'venueNam
 export function isBookingOutdoor(booking: Booking, venue: { isOutdoor: boolean }): boolean {
   return booking.outdoorOverride ?? venue.isOutdoor;
 }
+
+/** From then on, the booking's pay is owed to the user and its cuts to the lineup. */
+export function hasBookingStarted(booking: Booking, nowMs: number): boolean {
+  return booking.status === 'completed' || (booking.status === 'booked' && booking.startsAtMs <= nowMs);
+}

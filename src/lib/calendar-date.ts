@@ -77,3 +77,7 @@ export function getYearRange(year: number): DateRange {
 export function isDateInRange(date: CalendarDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }
+
+export function getEarlierDate(first: CalendarDate, second: CalendarDate): CalendarDate {
+  return first < second ? first : second;
+}

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendar-date';
+import type { CalendarDate, CalendarMonth } from './calendar-date';
 import { divideRoundingHalfUp } from './money';
 
 export const MONEY_ENTRY_KINDS = ['income', 'expense', 'tip', 'mileage'] as const;
@@ -70,6 +70,14 @@ export interface MoneyEntry {
   /** True for the read-only entry that mirrors a booking's commission. */
   isAutomatic: boolean;
 }
+
+export interface EntryFilter {
+  kind: MoneyEntryKind | null;
+  category: ExpenseCategory | null;
+  month: CalendarMonth | null;
+}
+
+export const NO_ENTRY_FILTER: EntryFilter = { kind: null, category: null, month: null };
 
 export function buildMoneyEntry(
   fields: Pick<MoneyEntry, 'id' | 'kind' | 'date'> & Partial<MoneyEntry>,

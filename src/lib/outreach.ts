@@ -15,6 +15,15 @@ export interface OutreachLog {
   createdAtMs: number;
 }
 
+/** Values for `reminderDaysField`. */
+export const FOLLOW_UP_PRESETS = [
+  { value: '', label: 'None' },
+  { value: '3', label: '3 days' },
+  { value: '7', label: '1 week' },
+  { value: '14', label: '2 weeks' },
+  { value: '30', label: '1 month' },
+];
+
 const MAX_REMINDER_DAYS = 365;
 
 function parseReminderDays(text: string): number | null {

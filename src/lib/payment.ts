@@ -28,3 +28,6 @@ export interface BookingPayment extends Payment {
 export interface CutPayment extends Payment {
   cutId: string;
 }
+
+/** When and how a payment was made. */
+export type PaymentDetails = Pick<Payment, 'date' | 'method'>;

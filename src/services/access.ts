@@ -5,7 +5,7 @@ import { type Feature, hasAccess, TierError } from '@/lib/tiers';
 
 import type { ServiceContext } from './context';
 
-const RECORD_COUNTERS = {
+export const RECORD_COUNTERS = {
   venues: countVenues,
   moneyEntries: (db: Db) => countTypedEntries(db, ['income', 'expense', 'tip']),
   mileageEntries: (db: Db) => countTypedEntries(db, ['mileage']),

@@ -9,6 +9,7 @@ import { formatRelativeDate } from '@/lib/date-format';
 import { loadBackupAttentionItems } from './backup/backup-attention';
 import { getToday, type ServiceContext } from './context';
 import { loadInvoiceAttentionItems } from './invoices/invoice-attention';
+import { loadOverdueBalanceItems } from './money/balances';
 
 async function loadWrapUpItems(context: ServiceContext, db: Db): Promise<AttentionItem[]> {
   const today = getToday(context);
@@ -39,6 +40,7 @@ async function loadFollowUpItems(context: ServiceContext, db: Db): Promise<Atten
 const ITEM_LOADERS = [
   loadWrapUpItems,
   loadFollowUpItems,
+  loadOverdueBalanceItems,
   loadInvoiceAttentionItems,
   loadBackupAttentionItems,
 ];

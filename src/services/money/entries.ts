@@ -1,13 +1,23 @@
 import { selectBand } from '@/db/bands';
 import type { Db } from '@/db/database';
-import { deleteMoneyEntryRows, selectMoneyEntry, upsertMoneyEntries } from '@/db/money-entries';
+import {
+  deleteMoneyEntryRows,
+  selectEntryPage,
+  selectMoneyEntry,
+  upsertMoneyEntries,
+} from '@/db/money-entries';
 import { buildEntryFromInput, type EntryInput, isGigPay } from '@/lib/entry-form';
 import { requireRecord, UserError } from '@/lib/errors';
-import { getEntryFeature, type MoneyEntry } from '@/lib/money-entry';
+import { type EntryFilter, getEntryFeature, type MoneyEntry } from '@/lib/money-entry';
+import type { Page } from '@/lib/page';
 
 import { assertCapacity } from '../access';
-import type { ServiceContext } from '../context';
+import { getToday, type ServiceContext } from '../context';
 import { writeBookingPayment } from './booking-payments';
+
+export function listEntries(context: ServiceContext, filter: EntryFilter, page: Page) {
+  return context.database.runQuery((db) => selectEntryPage(db, filter, getToday(context), page));
+}
 
 async function loadTypedEntry(db: Db, id: string): Promise<MoneyEntry> {
   const entry = requireRecord(await selectMoneyEntry(db, id), 'entry');

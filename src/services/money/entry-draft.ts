@@ -3,7 +3,7 @@ import { selectBookingSummaries } from '@/db/bookings';
 import type { Db } from '@/db/database';
 import { selectLastTripToVenue, selectMoneyEntry } from '@/db/money-entries';
 import type { BookingSummary } from '@/lib/booking';
-import { HOUR_MS, shiftDate } from '@/lib/calendar-date';
+import { getEarlierDate, HOUR_MS, shiftDate } from '@/lib/calendar-date';
 import { type EntryFormValues, getEntryFormValues } from '@/lib/entry-form';
 import {
   buildMoneyEntry,
@@ -26,12 +26,11 @@ const RECENT_BOOKING_MS = 14 * HOUR_MS;
 export async function loadSuggestedTrip(
   db: Db,
   venueId: string,
-): Promise<Pick<MoneyEntry, 'distanceMiles' | 'isRoundTrip'> & { isLastTrip: boolean }> {
+): Promise<Pick<MoneyEntry, 'distanceMiles' | 'isRoundTrip'>> {
   const lastTrip = await selectLastTripToVenue(db, venueId);
-  if (lastTrip)
-    return { distanceMiles: lastTrip.distanceMiles, isRoundTrip: lastTrip.isRoundTrip, isLastTrip: true };
+  if (lastTrip) return { distanceMiles: lastTrip.distanceMiles, isRoundTrip: lastTrip.isRoundTrip };
   const routeMiles = (await loadRouteDistanceMiles(db, venueId)) ?? 0;
-  return { distanceMiles: (2 * Math.round(routeMiles * 10)) / 10, isRoundTrip: true, isLastTrip: false };
+  return { distanceMiles: (2 * Math.round(routeMiles * 10)) / 10, isRoundTrip: true };
 }
 
 async function loadRecentBooking(context: ServiceContext, db: Db): Promise<BookingSummary | undefined> {
@@ -62,7 +61,7 @@ export function getEntryDraft(context: ServiceContext, source: EntryDraftSource)
     const bookingFields = booking && {
       ...(await loadSuggestedTrip(db, booking.venueId)),
       bookingId: booking.id,
-      date: booking.date < today ? booking.date : today,
+      date: getEarlierDate(booking.date, today),
       destination: booking.venueName,
       note: kind === 'mileage' ? GIG_TRIP_PURPOSE : '',
     };

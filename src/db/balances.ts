@@ -1,0 +1,58 @@
+import { and, eq, gt, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
+
+import type { OpenCut } from '@/lib/books/open-cuts';
+
+import { type BookingCondition, matchNotCancelled } from './booking-conditions';
+import type { Db } from './database';
+import { bookings, cuts } from './schema/bookings';
+import { invoices } from './schema/invoices';
+import { bookingPayments, cutPayments } from './schema/money';
+import { people } from './schema/people';
+
+const receivedCents = sql`(select coalesce(sum(${bookingPayments.amountCents}), 0) from ${bookingPayments} where ${bookingPayments.bookingId} = ${bookings.id})`;
+const cutBalanceCents = sql<number>`${cuts.amountCents} - (select coalesce(sum(${cutPayments.amountCents}), 0) from ${cutPayments} where ${cutPayments.cutId} = ${cuts.id})`;
+
+/** The SQL form of `hasBookingStarted`. */
+function matchStarted(nowMs: number): BookingCondition {
+  return and(matchNotCancelled(), or(eq(bookings.status, 'completed'), lte(bookings.startsAtMs, nowMs)));
+}
+
+/** Bookings that have started and have an open balance. */
+export function matchOwedToUser(nowMs: number): BookingCondition {
+  return and(matchStarted(nowMs), gt(bookings.payCents, receivedCents));
+}
+
+/** Those of `matchOwedToUser`, and later bookings whose open balance has been invoiced. */
+export function matchReceivable(db: Db, nowMs: number): BookingCondition {
+  const invoicedIds = db.select({ id: invoices.bookingId }).from(invoices).where(eq(invoices.status, 'sent'));
+  return and(
+    matchNotCancelled(),
+    or(matchStarted(nowMs), inArray(bookings.id, invoicedIds)),
+    gt(bookings.payCents, receivedCents),
+  );
+}
+
+/** Bookings that have started and have an unpaid cut. */
+export function matchOwedToBand(nowMs: number): BookingCondition {
+  return and(
+    matchStarted(nowMs),
+    sql`exists (select 1 from ${cuts} where ${cuts.bookingId} = ${bookings.id} and ${cutBalanceCents} > 0)`,
+  );
+}
+
+/** Returns the unpaid cuts of bookings that have started, of everyone or of `personId`. */
+export function selectOpenCuts(db: Db, nowMs: number, personId?: string): Promise<OpenCut[]> {
+  const isOfPerson: SQL | undefined = personId === undefined ? undefined : eq(cuts.personId, personId);
+  return db
+    .select({
+      id: cuts.id,
+      personId: cuts.personId,
+      personName: people.name,
+      date: bookings.date,
+      amountCents: cutBalanceCents,
+    })
+    .from(cuts)
+    .innerJoin(bookings, eq(bookings.id, cuts.bookingId))
+    .innerJoin(people, eq(people.id, cuts.personId))
+    .where(and(isOfPerson, gt(cutBalanceCents, 0), matchStarted(nowMs)));
+}

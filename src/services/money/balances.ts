@@ -1,0 +1,84 @@
+import { matchReceivable, selectOpenCuts } from '@/db/balances';
+import { matchBookingIds } from '@/db/booking-conditions';
+import { selectBookingDetails } from '@/db/booking-details';
+import { buildBookingIdQuery } from '@/db/bookings';
+import type { Db } from '@/db/database';
+import { selectPersonPayments } from '@/db/payments';
+import type { AttentionItem } from '@/lib/attention';
+import { type BookingDetail, getBookingName } from '@/lib/booking';
+import { calculateBalanceCents } from '@/lib/booking-totals';
+import { sumByPerson, sumByYear } from '@/lib/books/open-cuts';
+import { isBalanceOverdue } from '@/lib/books/payment-status';
+import { getYear, getYearRange } from '@/lib/calendar-date';
+import { formatRelativeDate } from '@/lib/date-format';
+
+import { assertFeature } from '../access';
+import { getToday, type ServiceContext } from '../context';
+
+export interface Receivable extends BookingDetail {
+  balanceCents: number;
+  isOverdue: boolean;
+}
+
+async function loadReceivables(context: ServiceContext, db: Db): Promise<Receivable[]> {
+  const nowMs = context.ports.device.getNowMs();
+  const today = getToday(context);
+  // The condition reads every booking, so it runs once here and not once per child table.
+  const idRows = await buildBookingIdQuery(db, matchReceivable(db, nowMs));
+  const bookings = await selectBookingDetails(db, matchBookingIds(idRows.map((row) => row.id)));
+  return bookings.map((booking) => ({
+    ...booking,
+    balanceCents: calculateBalanceCents(booking),
+    isOverdue: isBalanceOverdue(booking, nowMs, today),
+  }));
+}
+
+/** The gigs behind "Owed to you", oldest first. */
+export function listReceivables(context: ServiceContext): Promise<Receivable[]> {
+  return context.database.runQuery((db) => loadReceivables(context, db));
+}
+
+/** A gig that is not wrapped up, or that has a sent invoice, already has a row of that kind. */
+export async function loadOverdueBalanceItems(context: ServiceContext, db: Db): Promise<AttentionItem[]> {
+  const today = getToday(context);
+  return (await loadReceivables(context, db))
+    .filter(
+      (booking) => booking.isOverdue && booking.status === 'completed' && booking.invoiceDueDate === null,
+    )
+    .map((booking) => ({
+      kind: 'overdueBalance',
+      recordId: booking.id,
+      title: `${booking.clientName || getBookingName(booking)} owes you`,
+      detail: `Played ${formatRelativeDate(booking.date, today)}`,
+      amountCents: booking.balanceCents,
+    }));
+}
+
+/** The people behind "You owe". */
+export async function listOwedPeople(context: ServiceContext) {
+  assertFeature(context, 'cutPayments');
+  return sumByPerson(
+    await context.database.runQuery((db) => selectOpenCuts(db, context.ports.device.getNowMs())),
+    [],
+  );
+}
+
+export async function listBandmateTotals(context: ServiceContext, year: number) {
+  assertFeature(context, 'cutPayments');
+  return context.database.runQuery(async (db) => {
+    const openCuts = await selectOpenCuts(db, context.ports.device.getNowMs());
+    const payments = await selectPersonPayments(db, { range: getYearRange(year) });
+    return sumByPerson(
+      openCuts.filter((cut) => getYear(cut.date) === year),
+      payments,
+    );
+  });
+}
+
+export async function getPersonBalance(context: ServiceContext, personId: string) {
+  assertFeature(context, 'cutPayments');
+  return context.database.runQuery(async (db) => {
+    const openCuts = await selectOpenCuts(db, context.ports.device.getNowMs(), personId);
+    return { openCuts, years: sumByYear(openCuts, await selectPersonPayments(db, { personId })) };
+  });
+}
