@@ -12,6 +12,7 @@ interface ContactButtonsProps {
 /** One-tap call, text and e-mail, for the details that `contact` has. */
 export function ContactButtons({ contact: { name, phone, email } }: ContactButtonsProps) {
   const [openUrl] = useAction(openLink);
+  if (phone === '' && email === '') return null;
   return (
     <Row gap="sm">
       {phone !== '' && (

@@ -17,6 +17,7 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the list. */
   header?: ReactNode;
+  footer?: ReactNode;
   emptyState: ReactElement | null;
   /** Draws the items as the rows of one card, rather than as separate cards. */
   isGrouped?: boolean;
@@ -27,6 +28,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   header,
+  footer,
   emptyState,
   isGrouped,
 }: PagedListProps<Item>) {
@@ -58,6 +60,13 @@ export function PagedList<Item extends { id: string }>({
           </Column>
         ) : null
       }
+      ListFooterComponent={
+        footer ? (
+          <Column gap="md" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null
+      }
       ListEmptyComponent={placeholders[query.status ?? 'success']}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={1}
@@ -70,5 +79,6 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingTop: spacing.md },
   spaced: { paddingBottom: spacing.md },
 });

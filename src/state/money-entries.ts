@@ -1,11 +1,21 @@
 import { router } from 'expo-router';
 
-import { getEntryFeature, type MoneyEntry } from '@/lib/money-entry';
+import { type EntryFilter, getEntryFeature, type MoneyEntry } from '@/lib/money-entry';
 import type { ServiceContext } from '@/services/context';
+import { listEntries } from '@/services/money/entries';
 import type { EntryDraftSource } from '@/services/money/entry-draft';
 
 import { openBooking } from './bookings';
+import { usePagedQuery } from './queries';
 import { openFormWithinLimit } from './tier';
+
+export function useEntries(filter: EntryFilter) {
+  return usePagedQuery(['entries', filter], (context, page) => listEntries(context, filter, page));
+}
+
+export function openEntryForm(id: string) {
+  router.push({ pathname: '/money/entry-form', params: { id } });
+}
 
 /** An automatic entry is read-only, so it opens its gig. */
 export function openEntry({
@@ -14,7 +24,7 @@ export function openEntry({
   bookingId,
 }: Pick<MoneyEntry, 'id' | 'isAutomatic' | 'bookingId'>) {
   if (isAutomatic && bookingId) openBooking(bookingId);
-  else router.push({ pathname: '/money/entry-form', params: { id } });
+  else openEntryForm(id);
 }
 
 /** `start: 'scan'` opens the camera as soon as the form appears. */

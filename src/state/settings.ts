@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { CalendarDate } from '@/lib/calendar-date';
 import type { Formatter } from '@/lib/formatter';
 import type { DeviceLocale } from '@/lib/locale';
+import { mergeMileageRates, type MileageRate } from '@/lib/mileage';
 import type { Settings } from '@/lib/settings';
 import { updateSettings } from '@/services/settings';
 
@@ -18,6 +19,10 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
 export function useSettingState<Key extends keyof Settings>(key: Key) {
   const [saveValue] = useAction((context, value: Settings[Key]) => updateSettings(context, { [key]: value }));
   return [useSetting(key), saveValue] as const;
+}
+
+export function useMileageRates(): MileageRate[] {
+  return mergeMileageRates(useSetting('customMileageRates'));
 }
 
 interface Display {

@@ -51,3 +51,7 @@ export const shadows = {
 export function getTint(colorName: ColorName) {
   return { backgroundColor: `${colors[colorName]}26`, borderColor: `${colors[colorName]}47` };
 }
+
+export function getAmountColor(amountCents: number): ColorName {
+  return amountCents < 0 ? 'expense' : 'income';
+}

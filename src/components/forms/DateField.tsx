@@ -27,7 +27,9 @@ export function DateField<Values extends FieldValues, Input>({
   const today = useToday();
   const [chooseDate] = useAction(async (context) => {
     const date = await pickDateTime(context, { title: label, mode: 'date', value: field.value || today });
-    if (date !== null) field.onChange(date);
+    if (date === null) return;
+    field.onChange(date);
+    field.onBlur();
   });
   const isFocused = useIsFocused();
   const hasAutoOpenedRef = useRef(false);

@@ -19,21 +19,18 @@ interface FieldRowProps {
 
 export function FieldRow({ weights = [], children }: FieldRowProps) {
   const { fontScale } = useWindowDimensions();
+  const fields = Children.toArray(children).filter(isValidElement);
+  if (fields.length === 0) return null;
   return (
     <Row isWrapping align="flex-start" style={{ columnGap: spacing.sm, rowGap: spacing.md }}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((field, index) => {
-          const weight = weights[index] ?? 1;
-          return (
-            <View
-              key={field.key}
-              style={{ flexGrow: weight, flexBasis: weight * MIN_FIELD_WIDTH * fontScale }}
-            >
-              {field}
-            </View>
-          );
-        })}
+      {fields.map((field, index) => {
+        const weight = weights[index] ?? 1;
+        return (
+          <View key={field.key} style={{ flexGrow: weight, flexBasis: weight * MIN_FIELD_WIDTH * fontScale }}>
+            {field}
+          </View>
+        );
+      })}
     </Row>
   );
 }

@@ -20,7 +20,9 @@ export function SelectField<Values extends FieldValues, Input>({
 
   async function chooseOption() {
     const value = await showMenu({ title: label, options, selectedValue: field.value });
-    if (value !== null) field.onChange(value);
+    if (value === null) return;
+    field.onChange(value);
+    field.onBlur();
   }
   return (
     <SelectBox

@@ -14,7 +14,7 @@ const KIND_STYLES: Record<
   wrapUp: {
     icon: 'check-circle',
     color: 'income',
-    getHref: (id) => ({ pathname: '/bookings/[id]', params: { id } }),
+    getHref: (id) => ({ pathname: '/bookings/wrap-up', params: { id } }),
   },
   followUp: { icon: 'bell', color: 'date', getHref: (id) => ({ pathname: '/venues/[id]', params: { id } }) },
   overdueBalance: {

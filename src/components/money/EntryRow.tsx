@@ -8,6 +8,7 @@ import {
 import { joinParts } from '@/lib/text';
 import { openEntry } from '@/state/money-entries';
 import { useFormatter, useToday } from '@/state/settings';
+import { getAmountColor } from '@/theme';
 
 import { ListRow } from '../ListRow';
 import { ENTRY_STYLES } from './entry-styles';
@@ -23,7 +24,6 @@ export function EntryRow({ entry, isOnBookingSheet }: EntryRowProps) {
   const { icon, color } = ENTRY_STYLES[entry.kind];
   const countedCents = getCountedCents(entry);
   const signedCents = entry.kind === 'expense' ? -countedCents : countedCents;
-  const amountColor = signedCents < 0 ? 'expense' : 'income';
   const subtitle = joinParts([
     formatShortDate(entry.date, useToday()),
     entry.vendor && entry.category && EXPENSE_CATEGORY_LABELS[entry.category],
@@ -40,7 +40,7 @@ export function EntryRow({ entry, isOnBookingSheet }: EntryRowProps) {
       title={getMoneyEntryName(entry)}
       subtitle={subtitle}
       value={entry.kind === 'mileage' ? formatDistance(entry.distanceMiles) : formatSignedAmount(signedCents)}
-      valueColor={entry.kind === 'mileage' ? 'textPrimary' : amountColor}
+      valueColor={entry.kind === 'mileage' ? 'textPrimary' : getAmountColor(signedCents)}
       onPress={isOnBookingSheet && entry.isAutomatic ? undefined : () => openEntry(entry)}
     />
   );

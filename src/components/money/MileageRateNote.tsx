@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { getYear } from '@/lib/calendar-date';
-import { findMileageRate, isMileageRateMissing, mergeMileageRates } from '@/lib/mileage';
+import { findMileageRate, isMileageRateMissing } from '@/lib/mileage';
 import type { MoneyEntry } from '@/lib/money-entry';
-import { useSetting } from '@/state/settings';
+import { useMileageRates } from '@/state/settings';
 
 import { SplitRow } from '../SplitRow';
 import { Text } from '../Text';
@@ -15,7 +15,7 @@ interface MileageRateNoteProps {
 
 /** Stands beside a mileage figure when one of `entries` is a trip in a year that has no rate. */
 export function MileageRateNote({ entries }: MileageRateNoteProps) {
-  const rates = mergeMileageRates(useSetting('customMileageRates'));
+  const rates = useMileageRates();
   const trip = entries.find((entry) => entry.kind === 'mileage' && isMileageRateMissing(entry.date, rates));
   if (!trip) return null;
   return (

@@ -1,7 +1,10 @@
 import { formatCount, formatList, joinParts } from '@/lib/text';
 import type { PersonDetail } from '@/services/people';
 import { usePersonCuts } from '@/state/people';
+import { useHasFeature } from '@/state/tier';
 
+import { LockedRow } from '../LockedRow';
+import { PersonBalance } from './PersonBalance';
 import { ContactButtons } from '../ContactButtons';
 import { PagedList } from '../PagedList';
 import { PersonCutRow } from './PersonCutRow';
@@ -18,6 +21,7 @@ interface PersonProfileProps {
 }
 
 export function PersonProfile({ person }: PersonProfileProps) {
+  const hasCutPayments = useHasFeature('cutPayments');
   return (
     <Screen
       header={
@@ -36,6 +40,12 @@ export function PersonProfile({ person }: PersonProfileProps) {
               subtitle={joinParts([formatList(person.bandNames), person.isArchived && 'Archived'])}
             />
             <ContactButtons contact={person} />
+            {person.cutCount > 0 &&
+              (hasCutPayments ? (
+                <PersonBalance person={person} />
+              ) : (
+                <LockedRow feature="cutPayments" title="Owed and paid" />
+              ))}
             <TaxIdCard person={person} />
             <SectionHeader
               title="Gigs"

@@ -1,5 +1,6 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
+import { FOLLOW_UP_PRESETS } from '@/lib/outreach';
 import { useHasFeature } from '@/state/tier';
 
 import { Chip } from '../Chip';
@@ -8,14 +9,6 @@ import type { FieldProps } from '../forms/field-props';
 import { TextField } from '../forms/TextField';
 import { LockedRow } from '../LockedRow';
 import { NotificationNotice } from '../reminders/NotificationNotice';
-
-const PRESETS = [
-  { value: '', label: 'None' },
-  { value: '3', label: '3 days' },
-  { value: '7', label: '1 week' },
-  { value: '14', label: '2 weeks' },
-  { value: '30', label: '1 month' },
-];
 
 /** The form's value is a number of days as typed, or "" for no reminder. */
 export function FollowUpField<Values extends FieldValues, Input>(props: FieldProps<Values, Input>) {
@@ -26,7 +19,7 @@ export function FollowUpField<Values extends FieldValues, Input>(props: FieldPro
     <>
       <TextField {...props} content="integer" placeholder="No reminder" suffix="days" />
       <ChipScroller>
-        {PRESETS.map(({ value, label }) => (
+        {FOLLOW_UP_PRESETS.map(({ value, label }) => (
           <Chip
             key={value}
             label={label}

@@ -1,6 +1,8 @@
 import { formatCount } from '@/lib/text';
 import type { VenueDetail } from '@/services/venues';
+import { useVenueEarnings } from '@/state/money';
 import { useFormatter } from '@/state/settings';
+import { getAmountColor } from '@/theme';
 
 import { Stat } from '../Stat';
 import { StatCard } from '../StatCard';
@@ -11,6 +13,7 @@ interface VenueStatsProps {
 
 export function VenueStats({ venue }: VenueStatsProps) {
   const { formatAmount } = useFormatter();
+  const hourlyProfitCents = useVenueEarnings(venue.id).data?.hourlyProfitCents ?? null;
   return (
     <StatCard>
       <Stat
@@ -19,6 +22,11 @@ export function VenueStats({ venue }: VenueStatsProps) {
         color="income"
       />
       <Stat label="Played" value={formatCount(venue.bookingCounts.completed, 'gig')} />
+      <Stat
+        label="Per hour"
+        value={hourlyProfitCents === null ? '–' : formatAmount(hourlyProfitCents)}
+        color={getAmountColor(hourlyProfitCents ?? 0)}
+      />
     </StatCard>
   );
 }

@@ -1,6 +1,7 @@
 import { calculateTakeCents } from '@/lib/booking-totals';
 import { sumAmountCents } from '@/lib/collections';
 import { useFormatter } from '@/state/settings';
+import { getAmountColor } from '@/theme';
 
 import type { BookingFieldsProps } from './booking-form-props';
 import { useLineupPreview } from './use-lineup-preview';
@@ -18,7 +19,5 @@ export function TakeStat({ form, tipsCents }: TakeStatProps) {
     tipsCents,
     cutsCents: sumAmountCents(cuts),
   });
-  return (
-    <Stat label="Your take" value={formatAmount(takeCents)} color={takeCents < 0 ? 'expense' : 'income'} />
-  );
+  return <Stat label="Your take" value={formatAmount(takeCents)} color={getAmountColor(takeCents)} />;
 }

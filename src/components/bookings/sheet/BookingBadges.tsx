@@ -1,5 +1,6 @@
 import { BOOKING_STATUS_LABELS } from '@/lib/booking';
 
+import { PaymentBadge } from './PaymentBadge';
 import { Badge } from '../../Badge';
 import { Row } from '../../Flex';
 import { getLineupLabel, LineupBadge } from '../LineupBadge';
@@ -10,6 +11,7 @@ export function BookingBadges({ booking }: BookingProps) {
     <Row isWrapping gap="sm">
       <Badge label={BOOKING_STATUS_LABELS[booking.status]} color={booking.status} />
       <LineupBadge type={booking.type} label={getLineupLabel(booking)} />
+      <PaymentBadge booking={booking} />
       {booking.seriesId !== null && <Badge label="Repeats" icon="repeat" color="date" />}
     </Row>
   );

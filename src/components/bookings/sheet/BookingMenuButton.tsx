@@ -1,9 +1,12 @@
+import { hasBookingStarted } from '@/lib/booking';
 import { describeDeletionImpact } from '@/lib/deletion-impact';
 import { setBookingStatus } from '@/services/bookings/booking-status';
 import type { BookingView } from '@/services/bookings/booking-view';
 import { deleteBooking, getBookingDeletionImpact } from '@/services/bookings/delete-booking';
 import type { ServiceContext } from '@/services/context';
+import { writeOffBalance } from '@/services/money/booking-payments';
 import { useAction } from '@/state/actions';
+import { useNowMs } from '@/state/clock';
 import { showToast } from '@/state/toast';
 
 import { IconButton } from '../../IconButton';
@@ -11,7 +14,7 @@ import { showActionMenu, showConfirmation } from '../../overlays/prompts';
 import { goBack } from '../../screen/navigation';
 import { askSeriesScope } from '../ask-series-scope';
 import type { BookingProps } from './booking-props';
-import { openRebookingForm } from './booking-routes';
+import { openRebookingForm, openWrapUp } from './booking-routes';
 
 async function confirmCancellation(context: ServiceContext, booking: BookingView) {
   const scope = await askSeriesScope(booking, 'Cancel');
@@ -24,6 +27,16 @@ async function confirmCancellation(context: ServiceContext, booking: BookingView
     isDestructive: true,
   });
   if (isConfirmed) await setBookingStatus(context, booking.id, 'cancelled', scope);
+}
+
+async function confirmWriteOff(context: ServiceContext, booking: BookingView) {
+  const isConfirmed = await showConfirmation({
+    title: 'Write off the balance?',
+    message: 'The gig’s pay drops to what you received. Your bandmates’ cuts stay as they are.',
+    confirmLabel: 'Write it off',
+    isDestructive: true,
+  });
+  if (isConfirmed) await writeOffBalance(context, booking.id);
 }
 
 async function confirmDeletion(context: ServiceContext, booking: BookingView) {
@@ -44,6 +57,7 @@ async function confirmDeletion(context: ServiceContext, booking: BookingView) {
 
 export function BookingMenuButton({ booking }: BookingProps) {
   const { id, status } = booking;
+  const canWriteOff = hasBookingStarted(booking, useNowMs()) && booking.totals.balanceCents > 0;
   const [openMenu] = useAction((context) =>
     showActionMenu('This gig', [
       { label: 'Book again', icon: 'repeat', onSelect: () => openRebookingForm(id) },
@@ -52,6 +66,18 @@ export function BookingMenuButton({ booking }: BookingProps) {
         icon: 'check-circle',
         color: 'completed',
         onSelect: () => setBookingStatus(context, id, 'completed'),
+      },
+      status === 'completed' && {
+        label: 'Wrap up',
+        icon: 'check-circle',
+        color: 'completed',
+        onSelect: () => openWrapUp(id),
+      },
+      canWriteOff && {
+        label: 'Write off the balance',
+        icon: 'x-circle',
+        color: 'date',
+        onSelect: () => confirmWriteOff(context, booking),
       },
       status !== 'booked' && {
         label: status === 'cancelled' ? 'Un-cancel' : 'Mark as not played',

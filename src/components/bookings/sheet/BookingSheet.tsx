@@ -12,6 +12,7 @@ import { BookingFooterButtons } from './BookingFooterButtons';
 import { BookingHeader } from './BookingHeader';
 import { EntrySection } from './EntrySection';
 import { LineupSection } from './LineupSection';
+import { PaymentSection } from './PaymentSection';
 import { TakeCard } from './TakeCard';
 import { ActionTile } from '../../ActionTile';
 import { CalendarTile } from '../../calendar-export/CalendarTile';
@@ -47,6 +48,7 @@ export function BookingSheet({ booking }: BookingProps) {
               <ActionTile label="Tell band" icon="share" color="person" onPress={tellBand} />
             </Row>
             <BookingSetlistCard booking={booking} />
+            <PaymentSection booking={booking} />
             <EntrySection booking={booking} />
             <BookingDetails booking={booking} />
             <NotesCard notes={booking.notes} />

@@ -1,32 +1,28 @@
-import { describeCutBasis } from '@/lib/cuts';
-import { joinParts } from '@/lib/text';
-import { openPerson } from '@/state/people';
+import { hasBookingStarted } from '@/lib/booking';
+import { useNowMs } from '@/state/clock';
 import { useFormatter } from '@/state/settings';
+import { useHasFeature } from '@/state/tier';
 
 import type { BookingProps } from './booking-props';
-import { Avatar } from '../../Avatar';
-import { ListRow } from '../../ListRow';
+import { CutRow } from './CutRow';
 import { RowGroup } from '../../RowGroup';
 import { SectionHeader } from '../../SectionHeader';
 
 export function LineupSection({ booking }: BookingProps) {
   const { formatAmount } = useFormatter();
+  const isTracked = useHasFeature('cutPayments');
+  const owedLabel = hasBookingStarted(booking, useNowMs()) ? 'still owed' : 'to pay';
+  const { owedToBandCents } = booking.totals;
   if (booking.cuts.length === 0) return null;
   return (
     <>
-      <SectionHeader title="Lineup" />
+      <SectionHeader
+        title="Lineup"
+        caption={isTracked && owedToBandCents > 0 ? `${formatAmount(owedToBandCents)} ${owedLabel}` : ''}
+      />
       <RowGroup>
         {booking.cuts.map((cut) => (
-          <ListRow
-            key={cut.id}
-            leading={<Avatar name={cut.personName} />}
-            title={cut.personName}
-            subtitle={joinParts([
-              describeCutBasis(cut, booking.isSplitEvenly),
-              formatAmount(cut.amountCents),
-            ])}
-            onPress={() => openPerson(cut.personId)}
-          />
+          <CutRow key={cut.id} booking={booking} cut={cut} />
         ))}
       </RowGroup>
     </>

@@ -1,5 +1,6 @@
 import { formatPercent } from '@/lib/money';
 import { useFormatter } from '@/state/settings';
+import { getAmountColor } from '@/theme';
 
 import type { BookingProps } from './booking-props';
 import { AmountLine } from '../../AmountLine';
@@ -14,7 +15,7 @@ export function TakeCard({ booking }: BookingProps) {
   const { totals } = booking;
   const { formatAmount, formatSignedAmount, formatDistance } = useFormatter();
   const isLoss = totals.profitCents < 0;
-  const profitColor = isLoss ? 'expense' : 'income';
+  const profitColor = getAmountColor(totals.profitCents);
   const costLines = [
     {
       label: `Commission, ${formatPercent(booking.commissionBasisPoints)}`,

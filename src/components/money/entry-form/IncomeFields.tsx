@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 
 import { isGigPay, isLinkedIncome } from '@/lib/entry-form';
-import { PAYMENT_METHOD_LABELS } from '@/lib/payment';
 
+import { PAYMENT_METHOD_OPTIONS } from '../mark-paid';
 import type { EntryFieldsProps } from './entry-form-props';
 import { LinkFields } from './LinkFields';
 import { AmountField } from '../../forms/AmountField';
@@ -46,12 +46,7 @@ export function IncomeFields({ form, isNewEntry }: IncomeFieldsProps) {
         />
       )}
       {isPayment && (
-        <SelectField
-          control={control}
-          name="method"
-          label="Paid by"
-          options={listOptions(PAYMENT_METHOD_LABELS)}
-        />
+        <SelectField control={control} name="method" label="Paid by" options={PAYMENT_METHOD_OPTIONS} />
       )}
       {kind === 'income' && !isPayment && (
         <TextField

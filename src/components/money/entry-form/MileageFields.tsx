@@ -2,8 +2,8 @@ import { useWatch } from 'react-hook-form';
 
 import { parseDistance } from '@/lib/distance';
 import { convertToMiles } from '@/lib/locale';
-import { calculateMileageCents, mergeMileageRates } from '@/lib/mileage';
-import { useFormatter, useSetting } from '@/state/settings';
+import { calculateMileageCents } from '@/lib/mileage';
+import { useFormatter, useMileageRates, useSetting } from '@/state/settings';
 
 import { DateField } from '../../forms/DateField';
 import { AMOUNT_AND_DATE_WEIGHTS, FieldRow } from '../../forms/FieldRow';
@@ -22,10 +22,7 @@ export function MileageFields({ form }: EntryFieldsProps) {
     (parseDistance(distanceText) ?? 0) * (isRoundTrip ? 2 : 1),
     useSetting('distanceUnit'),
   );
-  const deductionCents = calculateMileageCents(
-    { date, distanceMiles },
-    mergeMileageRates(useSetting('customMileageRates')),
-  );
+  const deductionCents = calculateMileageCents({ date, distanceMiles }, useMileageRates());
   const summary =
     distanceMiles > 0
       ? `${formatDistance(distanceMiles)} in all · ${formatAmount(deductionCents)} deduction`

@@ -1,0 +1,41 @@
+import { isBalanceOverdue } from '@/lib/books/payment-status';
+import { formatShortDate } from '@/lib/date-format';
+import { useAction } from '@/state/actions';
+import { useNowMs } from '@/state/clock';
+import { useFormatter, useToday } from '@/state/settings';
+
+import type { BookingProps } from './booking-props';
+import { openPaymentForm } from './booking-routes';
+import { Button } from '../../Button';
+import { ListRow } from '../../ListRow';
+import { promptBookingPaid } from '../../money/mark-paid';
+
+export function BalanceRow({ booking }: BookingProps) {
+  const today = useToday();
+  const balance = useFormatter().formatAmount(booking.totals.balanceCents);
+  const isOverdue = isBalanceOverdue(booking, useNowMs(), today);
+  const [markPaid] = useAction((context) =>
+    promptBookingPaid(context, booking.id, {
+      title: `${balance} received`,
+      onOtherAmount: () => openPaymentForm(booking.id),
+    }),
+  );
+  return (
+    <ListRow
+      icon="clock"
+      iconColor={isOverdue ? 'expense' : 'date'}
+      title={`${balance} balance`}
+      subtitle={`${isOverdue ? 'Was due' : 'Due'} ${formatShortDate(booking.invoiceDueDate ?? booking.date, today)}`}
+      subtitleColor={isOverdue ? 'expense' : undefined}
+      trailing={
+        <Button
+          label="Mark paid"
+          accessibilityLabel="Mark paid: balance"
+          variant="secondary"
+          isCompact
+          onPress={markPaid}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+
+import { sumBy } from '@/lib/collections';
+import { formatCount, joinParts } from '@/lib/text';
+import { useReceivables } from '@/state/money';
+import { useFormatter } from '@/state/settings';
+import { useHasFeature } from '@/state/tier';
+
+import { Card } from '../Card';
+import { Row } from '../Flex';
+import { Stat } from '../Stat';
+import { OwedToBandStat } from './OwedToBandStat';
+
+export function BalanceCards() {
+  const { formatAmount } = useFormatter();
+  const { data: receivables } = useReceivables();
+  const hasCutPayments = useHasFeature('cutPayments');
+  const overdueCount = receivables?.filter((booking) => booking.isOverdue).length ?? 0;
+  return (
+    <Row gap="sm" align="stretch">
+      <Card isFlexible onPress={() => router.push('/money/owed-to-you')}>
+        <Stat
+          label="Owed to you"
+          value={receivables ? formatAmount(sumBy(receivables, (booking) => booking.balanceCents)) : '–'}
+          caption={joinParts([
+            formatCount(receivables?.length ?? 0, 'gig'),
+            overdueCount > 0 && `${overdueCount} overdue`,
+          ])}
+          color="income"
+        />
+      </Card>
+      <Card isFlexible onPress={() => router.push('/money/you-owe')}>
+        {hasCutPayments ? (
+          <OwedToBandStat />
+        ) : (
+          <Stat label="You owe" value="Premium" caption="Track bandmate pay" color="date" />
+        )}
+      </Card>
+    </Row>
+  );
+}
