@@ -4,6 +4,7 @@ import type { OpenCut } from '@/lib/books/open-cuts';
 
 import { type BookingCondition, matchNotCancelled } from './booking-conditions';
 import type { Db } from './database';
+import { matchBalanceInvoices } from './invoices';
 import { bookings, cuts } from './schema/bookings';
 import { invoices } from './schema/invoices';
 import { bookingPayments, cutPayments } from './schema/money';
@@ -24,7 +25,7 @@ export function matchOwedToUser(nowMs: number): BookingCondition {
 
 /** Those of `matchOwedToUser`, and later bookings whose open balance has been invoiced. */
 export function matchReceivable(db: Db, nowMs: number): BookingCondition {
-  const invoicedIds = db.select({ id: invoices.bookingId }).from(invoices).where(eq(invoices.status, 'sent'));
+  const invoicedIds = db.select({ id: invoices.bookingId }).from(invoices).where(matchBalanceInvoices());
   return and(
     matchNotCancelled(),
     or(matchStarted(nowMs), inArray(bookings.id, invoicedIds)),

@@ -1,4 +1,4 @@
-import { and, inArray, max, ne } from 'drizzle-orm';
+import { and, inArray, max } from 'drizzle-orm';
 
 import type { BookingDetail } from '@/lib/booking';
 import { groupBy } from '@/lib/collections';
@@ -7,6 +7,7 @@ import { type BookingCondition, matchBookingIds } from './booking-conditions';
 import { buildBookingIdQuery, selectBookingSummaries } from './bookings';
 import { selectCutDetails } from './cuts';
 import type { Db } from './database';
+import { matchBalanceInvoices } from './invoices';
 import { moneyEntryColumns } from './money-entries';
 import { cuts } from './schema/bookings';
 import { invoices } from './schema/invoices';
@@ -41,7 +42,7 @@ export async function selectBookingDetails(db: Db, condition: BookingCondition):
     await db
       .select({ bookingId: invoices.bookingId, dueDate: max(invoices.dueDate) })
       .from(invoices)
-      .where(and(inArray(invoices.bookingId, bookingIds), ne(invoices.status, 'draft')))
+      .where(and(inArray(invoices.bookingId, bookingIds), matchBalanceInvoices()))
       .groupBy(invoices.bookingId),
   );
 

@@ -1,14 +1,14 @@
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { type ReactNode, useContext } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/theme';
 
+import { useBottomInset } from './use-bottom-inset';
 import { Column } from '../Flex';
-import { ToastHost } from '../overlays/ToastHost';
 import { BackgroundGlow } from './BackgroundGlow';
 import { ScreenFooter } from './ScreenFooter';
+import { ToastHost } from '../overlays/ToastHost';
 
 interface ScreenProps {
   header: ReactNode;
@@ -19,14 +19,14 @@ interface ScreenProps {
 
 export function Screen({ header, children, footer }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const hasDock = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <BackgroundGlow />
       {header}
       <Column isFlexible>
         {children}
-        <ToastHost bottomInset={hasDock || footer ? 0 : insets.bottom} />
+        <ToastHost bottomInset={footer ? 0 : bottomInset} />
       </Column>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </View>

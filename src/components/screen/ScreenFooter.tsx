@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/theme';
 
+import { useBottomInset } from './use-bottom-inset';
 import { Row } from '../Flex';
 
 /** The footer's height above the keyboard. */
@@ -16,7 +16,7 @@ interface ScreenFooterProps {
 
 /** A screen's main actions, above the home bar or the keyboard. */
 export function ScreenFooter({ children }: ScreenFooterProps) {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <Row gap="sm" style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>

@@ -11,9 +11,11 @@ import { sumByPerson, sumByYear } from '@/lib/books/open-cuts';
 import { isBalanceOverdue } from '@/lib/books/payment-status';
 import { getYear, getYearRange } from '@/lib/calendar-date';
 import { formatRelativeDate } from '@/lib/date-format';
+import { isAwaitingPayment } from '@/lib/invoices/invoice-state';
 
 import { assertFeature } from '../access';
 import { getToday, type ServiceContext } from '../context';
+import { loadUnpaidInvoices } from '../invoices/invoice-views';
 
 export interface Receivable extends BookingDetail {
   balanceCents: number;
@@ -38,12 +40,15 @@ export function listReceivables(context: ServiceContext): Promise<Receivable[]> 
   return context.database.runQuery((db) => loadReceivables(context, db));
 }
 
-/** A gig that is not wrapped up, or that has a sent invoice, already has a row of that kind. */
+/** A gig that is not wrapped up, or whose invoice awaits payment, already has a row of that kind. */
 export async function loadOverdueBalanceItems(context: ServiceContext, db: Db): Promise<AttentionItem[]> {
   const today = getToday(context);
+  const invoicedIds = (await loadUnpaidInvoices(context, db))
+    .filter(isAwaitingPayment)
+    .map((invoice) => invoice.bookingId);
   return (await loadReceivables(context, db))
     .filter(
-      (booking) => booking.isOverdue && booking.status === 'completed' && booking.invoiceDueDate === null,
+      (booking) => booking.isOverdue && booking.status === 'completed' && !invoicedIds.includes(booking.id),
     )
     .map((booking) => ({
       kind: 'overdueBalance',
