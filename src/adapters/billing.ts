@@ -1,13 +1,9 @@
-import { NO_PURCHASES } from '@/lib/billing/purchases';
-import type { Billing } from '@/ports/billing';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requireOptionalNativeModule } from 'expo';
 
-/** A build without a store connection stays on the free tier. */
-export const billing: Billing = {
-  purchase: async () => 'unavailable',
-  restore: async () => 'unavailable',
-  currentTier: async () => 'free',
-  getPurchases: async () => NO_PURCHASES,
-  refreshPurchases: async () => undefined,
-  fetchPrices: async () => ({ failure: 'unavailable' }),
-  addTransactionListener: () => () => undefined,
-};
+import { createStoreBilling, type StoreModule } from './store-billing';
+
+export const billing = createStoreBilling(
+  requireOptionalNativeModule<StoreModule>('StoreBilling'),
+  AsyncStorage,
+);

@@ -6,10 +6,12 @@ export type StoreFailure = 'cancelled' | 'refused' | 'offline' | 'unavailable';
 
 export type PurchaseOutcome = 'purchased' | 'pending' | StoreFailure;
 
-/** Prices are formatted by the store, in the currency of the user's store account. */
-export type PriceResult =
-  | { prices: Record<PaidTier, string>; failure?: undefined }
-  | { prices?: undefined; failure: StoreFailure };
+export interface PriceList {
+  /** Formatted by the store, in the currency of the user's account. A product not on sale is absent. */
+  prices: Partial<Record<PaidTier, string>>;
+  /** Why `prices` is empty. */
+  failure?: StoreFailure;
+}
 
 export interface Billing {
   purchase(tier: PaidTier): Promise<PurchaseOutcome>;
@@ -19,9 +21,9 @@ export interface Billing {
   currentTier(): Promise<Tier>;
   /** The last verified status of each product. It resolves without a network. */
   getPurchases(): Promise<Purchases>;
-  /** Verifies the purchases without a prompt. A failure of the store changes nothing. */
-  refreshPurchases(): Promise<void>;
-  fetchPrices(): Promise<PriceResult>;
+  /** Verifies the purchases without a prompt, and returns whether a status changed. */
+  refreshPurchases(): Promise<boolean>;
+  fetchPrices(): Promise<PriceList>;
   /** Calls `listener` when the store reports a transaction. Returns the function that removes it. */
   addTransactionListener(listener: () => void): () => void;
 }

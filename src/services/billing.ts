@@ -3,10 +3,9 @@ import type { PurchaseOutcome, StoreFailure } from '@/ports/billing';
 
 import type { ServiceContext } from './context';
 
-/** Copies the last verified tier to `tierStore`, whose subscribers are called only for a change. */
+/** It notifies subscribers even of an equal tier, so that screens reload a pending or revoked status. */
 async function publishTier({ ports, tierStore }: ServiceContext) {
-  const tier = await ports.billing.currentTier();
-  if (tier !== tierStore.getState().tier) tierStore.setState({ tier });
+  tierStore.setState({ tier: await ports.billing.currentTier() });
 }
 
 /** Any outcome but `purchased` leaves the tier unchanged. */
@@ -16,16 +15,13 @@ export async function purchaseTier(context: ServiceContext, tier: PaidTier): Pro
   return outcome;
 }
 
-export async function restorePurchases(
-  context: ServiceContext,
-): Promise<'restored' | 'notFound' | StoreFailure> {
+export async function restorePurchases(context: ServiceContext): Promise<'restored' | StoreFailure> {
   const outcome = await context.ports.billing.restore();
   await publishTier(context);
-  return outcome === 'restored' && context.tierStore.getState().tier === 'free' ? 'notFound' : outcome;
+  return outcome;
 }
 
 /** Applies what happened outside the app: an approval, a refund, or a purchase on another phone. */
 export async function refreshTier(context: ServiceContext) {
-  await context.ports.billing.refreshPurchases();
-  await publishTier(context);
+  if (await context.ports.billing.refreshPurchases()) await publishTier(context);
 }
