@@ -1,4 +1,5 @@
 import { NO_PURCHASES, type Purchases } from '@/lib/billing/purchases';
+import { listFreeUsage } from '@/services/free-usage';
 
 import { useServiceQuery } from './queries';
 
@@ -8,4 +9,8 @@ export function usePriceList() {
 
 export function usePurchases(): Purchases {
   return useServiceQuery(['purchases'], ({ ports }) => ports.billing.getPurchases()).data ?? NO_PURCHASES;
+}
+
+export function useFreeUsage() {
+  return useServiceQuery(['freeUsage'], listFreeUsage);
 }

@@ -1,5 +1,13 @@
+import { type AppIconId, DEFAULT_APP_ICON_ID } from '@/lib/app-icons';
 import type { AppIcons } from '@/ports/app-icons';
 
 export function createFakeAppIcons(): AppIcons {
-  return {};
+  let currentIconId: AppIconId = DEFAULT_APP_ICON_ID;
+  return {
+    canCloseApp: false,
+    getIconId: async () => currentIconId,
+    async setIconId(iconId) {
+      currentIconId = iconId;
+    },
+  };
 }

@@ -8,7 +8,7 @@ import { colors, radii } from '@/theme';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
-import { FAILURE_NOTICES, STATUS_NOTICES } from './store-notices';
+import { FAILURE_NOTICES, getStatusNotice } from './store-notices';
 import type { Checkout } from './use-checkout';
 
 interface PurchaseControlsProps {
@@ -23,7 +23,7 @@ export function PurchaseControls({ tier, checkout, isOnHero, isOnSale }: Purchas
   const status = usePurchases()[tier];
   const attempt = checkout.attempt?.tier === tier ? checkout.attempt : null;
   const isPurchasing = checkout.isPurchasing && attempt !== null;
-  const notice = attempt?.failure ? FAILURE_NOTICES[attempt.failure] : STATUS_NOTICES[status];
+  const notice = attempt?.failure ? FAILURE_NOTICES[attempt.failure] : getStatusNotice(tier, status);
   return (
     <>
       <Button

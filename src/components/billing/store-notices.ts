@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import type { PurchaseStatus } from '@/lib/billing/purchases';
+import { type PaidTier, TIER_LABELS } from '@/lib/tiers';
 import type { StoreFailure } from '@/ports/billing';
 
 import type { Notice } from '../Notice';
@@ -32,15 +33,20 @@ export const FAILURE_NOTICES: Record<StoreFailure, NoticeContent> = {
   },
 };
 
-export const STATUS_NOTICES: Partial<Record<PurchaseStatus, NoticeContent>> = {
-  pending: {
-    icon: 'clock',
-    title: 'Waiting for the store',
-    message: 'It unlocks as soon as your payment is approved.',
-  },
-  revoked: {
-    icon: 'rotate-ccw',
-    title: 'No longer on your account',
-    message: 'It was refunded, or your store account changed. All your records are still here.',
-  },
-};
+export function getStatusNotice(tier: PaidTier, status: PurchaseStatus): NoticeContent | null {
+  if (status === 'pending') {
+    return {
+      icon: 'clock',
+      title: `${TIER_LABELS[tier]} is on its way`,
+      message: 'It unlocks as soon as your payment is approved.',
+    };
+  }
+  if (status === 'revoked') {
+    return {
+      icon: 'rotate-ccw',
+      title: `${TIER_LABELS[tier]} is no longer active`,
+      message: 'It was refunded, or your store account changed. All your records are still here.',
+    };
+  }
+  return null;
+}

@@ -13,7 +13,11 @@ const { venues, moneyEntries, mileageEntries } = FEATURE_RULES;
 export const TIER_BENEFITS: Record<Tier, Benefit[]> = {
   free: [
     { icon: 'calendar', title: 'Unlimited gigs and bands', detail: 'With cuts, deposits and your take' },
-    { icon: 'navigation', title: 'Everything for show day', detail: 'Map, drive time, weather and reminders' },
+    {
+      icon: 'navigation',
+      title: 'Everything for show day',
+      detail: 'Map, drive time, weather and reminders',
+    },
     { icon: 'music', title: 'Your song library', detail: 'Plus search, receipt scans and the monthly audit' },
     {
       icon: 'map-pin',
