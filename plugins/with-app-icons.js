@@ -12,7 +12,16 @@ const {
 
 const LAUNCHER_CATEGORY = 'android.intent.category.LAUNCHER';
 
-function withIosIconSets(config, icons) {
+/** The alternate icons are the directories beside the one that holds the config's `icon`. */
+function listAlternateIcons({ icon, modRequest }) {
+  const defaultDirectory = path.dirname(path.resolve(modRequest.projectRoot, icon));
+  const iconsDirectory = path.dirname(defaultDirectory);
+  return readdirSync(iconsDirectory, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory() && entry.name !== path.basename(defaultDirectory))
+    .map((entry) => ({ id: entry.name, directory: path.join(iconsDirectory, entry.name) }));
+}
+
+function withIosIconSets(config) {
   return withDangerousMod(config, [
     'ios',
     (modConfig) => {
@@ -21,7 +30,7 @@ function withIosIconSets(config, icons) {
         images: [{ filename: 'icon.png', idiom: 'universal', platform: 'ios', size: '1024x1024' }],
         info: { version: 1, author: 'expo' },
       };
-      for (const { id, directory } of icons) {
+      for (const { id, directory } of listAlternateIcons(modConfig)) {
         const setDirectory = path.join(
           platformProjectRoot,
           projectName,
@@ -54,14 +63,14 @@ function createAdaptiveIconXml(id) {
 `;
 }
 
-function withAndroidIconResources(config, icons) {
+function withAndroidIconResources(config) {
   return withDangerousMod(config, [
     'android',
     (modConfig) => {
       const resourceDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res');
       const xmlDirectory = path.join(resourceDirectory, 'mipmap-anydpi-v26');
       mkdirSync(xmlDirectory, { recursive: true });
-      for (const { id, directory } of icons) {
+      for (const { id, directory } of listAlternateIcons(modConfig)) {
         const imagePrefix = path.join(resourceDirectory, 'mipmap-xxxhdpi', `ic_launcher_${id}`);
         cpSync(path.join(directory, 'background.png'), `${imagePrefix}_background.png`);
         cpSync(path.join(directory, 'foreground.png'), `${imagePrefix}_foreground.png`);
@@ -93,7 +102,7 @@ function createLauncherAlias(name, resourceName, isEnabled) {
 }
 
 /** Moves the launcher entry to aliases, so that a switch never disables MainActivity and its links. */
-function withAndroidAliases(config, icons) {
+function withAndroidAliases(config) {
   return withAndroidManifest(config, (modConfig) => {
     const mainActivity = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
     mainActivity['intent-filter'] = mainActivity['intent-filter'].filter(
@@ -101,24 +110,17 @@ function withAndroidAliases(config, icons) {
     );
     AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults)['activity-alias'] = [
       createLauncherAlias('default', 'ic_launcher', true),
-      ...icons.map(({ id }) => createLauncherAlias(id, `ic_launcher_${id}`, false)),
+      ...listAlternateIcons(modConfig).map(({ id }) => createLauncherAlias(id, `ic_launcher_${id}`, false)),
     ];
     return modConfig;
   });
 }
 
-/** The alternate icons are the directories beside the one that holds `config.icon`. */
 module.exports = function withAppIcons(config) {
-  const iconsDirectory = path.join(__dirname, '../assets/app-icons');
-  const defaultIconId = path.basename(path.dirname(config.icon));
-  const icons = readdirSync(iconsDirectory, { withFileTypes: true })
-    .filter((entry) => entry.isDirectory() && entry.name !== defaultIconId)
-    .map((entry) => ({ id: entry.name, directory: path.join(iconsDirectory, entry.name) }));
-
   return withPlugins(config, [
-    [withIosIconSets, icons],
+    withIosIconSets,
     withIosBuildSetting,
-    [withAndroidIconResources, icons],
-    [withAndroidAliases, icons],
+    withAndroidIconResources,
+    withAndroidAliases,
   ]);
 };
