@@ -2,6 +2,7 @@ import { formatDistanceInput } from '../distance';
 import { findMileageRate, type MileageRate } from '../mileage';
 import { EXPENSE_CATEGORY_LABELS } from '../money-entry';
 import { PAYMENT_METHOD_LABELS } from '../payment';
+import { buildCsv, type CsvColumns, formatCsvAmount } from './csv';
 import {
   type EntryRecord,
   getSignedCents,
@@ -9,8 +10,8 @@ import {
   LEDGER_TYPE_LABELS,
   type LedgerRecord,
 } from '../taxes/ledger';
+import { formatCentsPerMile } from '../taxes/mileage-rate-form';
 import { formatTaxLineNumber, TAX_LINE_IDS_BY_ITEM } from '../taxes/schedule-c';
-import { buildCsv, type CsvColumns, formatCsvAmount } from './csv';
 
 const BOOKING_COLUMNS: CsvColumns<LedgerRecord> = {
   'Gig date': ({ booking }) => booking?.date,
@@ -57,7 +58,7 @@ export function buildMileageCsv(ledger: LedgerRecord[], mileageRates: MileageRat
     Purpose: (trip) => trip.entry.note,
     Miles: (trip) => formatDistanceInput(trip.entry.distanceMiles, 'miles'),
     'Round trip': (trip) => (trip.entry.isRoundTrip ? 'Yes' : 'No'),
-    'Cents per mile': (trip) => String(findMileageRate(trip.date, mileageRates).tenthCentsPerMile / 10),
+    'Cents per mile': (trip) => formatCentsPerMile(findMileageRate(trip.date, mileageRates)),
     Deduction: (trip) => formatCsvAmount(trip.amountCents),
     ...BOOKING_COLUMNS,
   };

@@ -1,13 +1,7 @@
 import { z } from 'zod';
 
-import {
-  amountOrZeroField,
-  createNameField,
-  createTextField,
-  dateField,
-  positiveAmountField,
-} from '../fields';
-import { formatAmountInput } from '../money';
+import { createNameField, createTextField, dateField, positiveAmountField } from '../fields';
+import { formatAmountInput, parseAmountCents } from '../money';
 import type { Invoice } from './invoice';
 import { invoiceTextField } from './invoice-sender';
 
@@ -40,7 +34,8 @@ const fieldsSchema = z.object({
   billToAddress: invoiceTextField,
   description: createNameField('Say what the invoice is for.'),
   scope: z.enum(['pay', 'deposit']),
-  depositCents: amountOrZeroField,
+  // Parsed only for a deposit, because the field is hidden otherwise.
+  depositCents: z.string(),
   extraLines: z.array(
     z.object({ description: createNameField('Say what this is for.'), amountCents: positiveAmountField }),
   ),
@@ -49,6 +44,11 @@ const fieldsSchema = z.object({
 
 export type InvoiceFormValues = z.input<typeof fieldsSchema>;
 
+function isValidDeposit(text: string, payCents: number): boolean {
+  const depositCents = parseAmountCents(text) ?? 0;
+  return depositCents > 0 && depositCents <= payCents;
+}
+
 /** `payCents` is the booking's pay, which a deposit cannot exceed. */
 export function createInvoiceFormSchema(payCents: number) {
   return fieldsSchema
@@ -56,14 +56,18 @@ export function createInvoiceFormSchema(payCents: number) {
       path: ['dueDate'],
       message: 'Choose a day on or after the invoice date.',
     })
-    .refine(({ scope, depositCents }) => scope === 'pay' || (depositCents > 0 && depositCents <= payCents), {
+    .refine(({ scope, depositCents }) => scope === 'pay' || isValidDeposit(depositCents, payCents), {
       path: ['depositCents'],
       message: 'Enter an amount up to the gig’s pay.',
+    })
+    .refine(({ scope, extraLines }) => scope === 'pay' || extraLines.length === 0, {
+      path: ['scope'],
+      message: 'Extra lines go with the whole pay. Remove them to bill a deposit.',
     })
     .transform(({ scope, hasReminder, ...fields }): InvoiceInput => ({
       ...fields,
       reminderDate: hasReminder ? fields.reminderDate : null,
-      depositCents: scope === 'deposit' ? fields.depositCents : null,
+      depositCents: scope === 'deposit' ? parseAmountCents(fields.depositCents) : null,
     }));
 }
 

@@ -20,6 +20,8 @@ export interface InvoiceDraft {
   /** The form edits it if it is a draft. Otherwise it must be paid or voided first. */
   openInvoice: InvoiceView | undefined;
   uncreditedCents: number;
+  /** The booking's payments, less `uncreditedCents`. */
+  creditCents: number;
   input: InvoiceInput;
 }
 
@@ -71,10 +73,12 @@ export async function loadInvoiceDraft(
   if (!booking) return null;
   const invoices = await loadInvoiceViews(context, db, matchBookingInvoices(bookingId));
   const openInvoice = invoices.find(isInvoiceOpen);
+  const uncreditedCents = calculateUncreditedCents(booking, invoices);
   return {
     booking,
     openInvoice,
-    uncreditedCents: calculateUncreditedCents(booking, invoices),
+    uncreditedCents,
+    creditCents: sumAmountCents(booking.payments) - uncreditedCents,
     input: openInvoice ?? (await loadNewInput(db, booking, invoices[0], getToday(context))),
   };
 }

@@ -1,5 +1,6 @@
 import type { Db } from '@/db/database';
 import { deleteInvoiceRow, insertInvoiceNumber, isInvoiceNumberUsed, upsertInvoices } from '@/db/invoices';
+import type { Booking } from '@/lib/booking';
 import { requireRecord, UserError } from '@/lib/errors';
 import type { InvoiceInput } from '@/lib/invoices/invoice-form';
 import { isAwaitingPayment } from '@/lib/invoices/invoice-state';
@@ -8,17 +9,17 @@ import { assertFeature } from '../access';
 import type { ServiceContext } from '../context';
 import { type InvoiceDraft, loadInvoiceDraft } from './invoice-draft';
 
+export function assertNotCancelled({ status }: Booking) {
+  if (status === 'cancelled') throw new UserError('This gig is cancelled, so nothing is owed for it.');
+}
+
 function assertBillable({ booking, openInvoice }: InvoiceDraft, input: InvoiceInput) {
-  if (booking.status === 'cancelled')
-    throw new UserError('This gig is cancelled, so nothing is owed for it.');
+  assertNotCancelled(booking);
   if (openInvoice && isAwaitingPayment(openInvoice)) {
     throw new UserError(`${openInvoice.number} is already out for this gig. Void it to write a new one.`);
   }
   if (booking.payCents === 0 && input.extraLines.length === 0) {
     throw new UserError('There’s nothing to bill yet. Set the gig’s pay, or add a line.');
-  }
-  if (input.depositCents !== null && input.extraLines.length > 0) {
-    throw new UserError('Extra lines go on the invoice for the whole pay. Remove them to bill a deposit.');
   }
 }
 

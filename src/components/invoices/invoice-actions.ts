@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+
+import type { Formatter } from '@/lib/formatter';
+import type { InvoiceView } from '@/lib/invoices/invoice-state';
+import { assertFeature } from '@/services/access';
+import { getBookingView } from '@/services/bookings/booking-view';
+import type { ServiceContext } from '@/services/context';
+import {
+  markInvoicePaid,
+  markInvoiceSent,
+  markInvoiceUnpaid,
+  markInvoiceUnsent,
+} from '@/services/invoices/invoice-status';
+import { shareInvoice } from '@/services/invoices/share-invoice';
+import { openSenderForm } from '@/state/invoices';
+import { showToast } from '@/state/toast';
+
+import { askPaymentDetails } from '../money/mark-paid';
+import { showConfirmation, showMenu } from '../overlays/prompts';
+
+export async function markSentWithUndo(context: ServiceContext, { id }: InvoiceView) {
+  await markInvoiceSent(context, id);
+  showToast({ message: 'Marked sent', undoChange: () => markInvoiceUnsent(context, id) });
+}
+
+/** The share sheet does not report whether anything was sent, so the user confirms it. */
+export async function sendDraft(context: ServiceContext, invoice: InvoiceView) {
+  if (context.settingsStore.getState().invoiceSender.name === '') return openSenderForm();
+  await shareInvoice(context, invoice);
+  const isSent = await showConfirmation({
+    icon: 'send',
+    title: 'Did you send it?',
+    message: 'Once it’s sent, its figures stay as they are, and you’re reminded if it’s overdue.',
+    confirmLabel: 'Yes, it’s sent',
+    cancelLabel: 'Not yet',
+  });
+  if (isSent) await markSentWithUndo(context, invoice);
+}
+
+/** Other income on the gig may be the invoice's extra lines, which only the user knows. Null when dismissed. */
+async function askAreExtrasRecorded(
+  context: ServiceContext,
+  invoice: InvoiceView,
+  { formatAmount }: Formatter,
+): Promise<boolean | null> {
+  const openExtrasCents = invoice.openCents - invoice.openFeeCents;
+  const booking = await getBookingView(context, invoice.bookingId);
+  const otherIncomeCents = (booking?.totals.otherIncomeCents ?? 0) - invoice.entryCents;
+  if (openExtrasCents === 0 || otherIncomeCents <= 0) return false;
+  return showMenu({
+    title: `Add the ${formatAmount(openExtrasCents)} of extras?`,
+    message: `This gig already has ${formatAmount(otherIncomeCents)} of other income.`,
+    options: [
+      { value: false, label: 'Add them as income', icon: 'plus', color: 'income' },
+      { value: true, label: 'They’re already in there', icon: 'check', color: 'date' },
+    ],
+  });
+}
+
+export async function promptInvoicePaid(context: ServiceContext, invoice: InvoiceView, formatter: Formatter) {
+  assertFeature(context, 'invoices');
+  const { id, bookingId } = invoice;
+  const details = await askPaymentDetails(context, {
+    title: `${formatter.formatAmount(invoice.openCents)} from ${invoice.billToName}`,
+    onOtherAmount: () => router.push({ pathname: '/money/payment-form', params: { bookingId } }),
+  });
+  if (!details) return;
+  const areExtrasRecorded = await askAreExtrasRecorded(context, invoice, formatter);
+  if (areExtrasRecorded === null) return;
+  await markInvoicePaid(context, id, { ...details, areExtrasRecorded });
+  showToast({ message: 'Marked paid', undoChange: () => markInvoiceUnpaid(context, id) });
+}

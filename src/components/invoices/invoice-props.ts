@@ -1,0 +1,5 @@
+import type { InvoiceView } from '@/lib/invoices/invoice-state';
+
+export interface InvoiceProps {
+  invoice: InvoiceView;
+}

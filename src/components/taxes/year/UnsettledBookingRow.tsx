@@ -1,0 +1,57 @@
+import { type BookingDetail, getBookingName } from '@/lib/booking';
+import { calculateBookingTotals } from '@/lib/booking-totals';
+import { formatShortDate } from '@/lib/date-format';
+import { joinParts } from '@/lib/text';
+import { useAction } from '@/state/actions';
+import { openBooking } from '@/state/bookings';
+import { useFormatter, useToday } from '@/state/settings';
+
+import { Button } from '../../Button';
+import { ListRow } from '../../ListRow';
+import { promptBookingPaid, promptCutsPaid } from '../../money/mark-paid';
+
+interface UnsettledBookingRowProps {
+  booking: BookingDetail;
+}
+
+/** One row for an open balance and one for unpaid cuts. "Mark paid" proposes the gig's date. */
+export function UnsettledBookingRow({ booking }: UnsettledBookingRowProps) {
+  const { formatAmount } = useFormatter();
+  const today = useToday();
+  const name = getBookingName(booking);
+  const { id, date } = booking;
+  const { balanceCents, owedToBandCents } = calculateBookingTotals(booking, []);
+
+  const [markBalancePaid] = useAction((context) =>
+    promptBookingPaid(context, id, { title: `${formatAmount(balanceCents)} from ${name}`, date }),
+  );
+  const [markCutsPaid] = useAction((context) => {
+    const cutIds = booking.cuts.map((cut) => cut.id);
+    return promptCutsPaid(context, cutIds, { title: `${formatAmount(owedToBandCents)} to the band`, date });
+  });
+  const debts = [
+    { amountCents: balanceCents, label: 'owed to you', color: 'income', markPaid: markBalancePaid },
+    { amountCents: owedToBandCents, label: 'owed to the band', color: 'person', markPaid: markCutsPaid },
+  ] as const;
+
+  return debts
+    .filter((debt) => debt.amountCents > 0)
+    .map(({ amountCents, label, color, markPaid }) => (
+      <ListRow
+        key={label}
+        title={name}
+        subtitle={joinParts([formatShortDate(date, today), `${formatAmount(amountCents)} ${label}`])}
+        subtitleColor={color}
+        onPress={() => openBooking(id)}
+        trailing={
+          <Button
+            label="Mark paid"
+            accessibilityLabel={`Mark paid: ${name}, ${label}`}
+            variant="secondary"
+            isCompact
+            onPress={markPaid}
+          />
+        }
+      />
+    ));
+}

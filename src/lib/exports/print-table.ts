@@ -1,0 +1,73 @@
+import { type Html, html } from '../html';
+
+/** The styles that reports and invoices share. */
+export const DOCUMENT_CSS = `
+  h1, h2, p { margin: 0; }
+  h1 { font-size: 2.3em; line-height: 1.15; letter-spacing: -0.02em; }
+  h2 { font-size: 1.2em; margin: 1.8em 0 0.3em; }
+  table { width: 100%; border-collapse: collapse; }
+  th, td { padding: 0.35em 0 0.35em 1.2em; text-align: left; vertical-align: top; }
+  th:first-child, td:first-child { padding-left: 0; }
+  th { border-bottom: 1pt solid black; vertical-align: bottom; }
+  td { border-bottom: 0.5pt solid lightgray; }
+  th, .label { font-size: 0.75em; font-weight: 700; letter-spacing: 0.08em; text-transform: uppercase; }
+  td.text { overflow-wrap: anywhere; }
+  .short, .number { width: 1%; white-space: nowrap; }
+  .number { text-align: right; font-variant-numeric: tabular-nums; }
+  .total { break-before: avoid; }
+  .total td { border-top: 1pt solid black; border-bottom: 0; font-weight: 700; }
+  .note { font-size: 0.85em; }
+  .notes { margin: 1.2em 0 0; padding-left: 1.2em; font-size: 0.85em; }
+`;
+
+export interface PrintColumn<Row> {
+  header: string;
+  /** `short` and `number` cells never wrap. The default is `text`. */
+  layout?: 'text' | 'short' | 'number';
+  getCell: (row: Row) => Html | string;
+  /** The column's cell in a closing row of totals. */
+  total?: string;
+}
+
+export function buildTable<Row>(columns: PrintColumn<Row>[], rows: Row[]): Html {
+  function buildCells(getContent: (column: PrintColumn<Row>) => Html | string | undefined): Html[] {
+    return columns.map((column) => html`<td class="${column.layout ?? 'text'}">${getContent(column)}</td>`);
+  }
+  const headerCells = columns.map(
+    ({ header, layout = 'text' }) => html`<th class="${layout}">${header}</th>`,
+  );
+  const bodyRows = rows.map(
+    (row) =>
+      html`<tr>
+        ${buildCells((column) => column.getCell(row))}
+      </tr>`,
+  );
+  const hasTotals = columns.some((column) => column.total !== undefined);
+  const totalRow = html`<tr class="total">
+    ${buildCells((column) => column.total)}
+  </tr>`;
+  return html`<table>
+    <thead>
+      <tr>
+        ${headerCells}
+      </tr>
+    </thead>
+    <tbody>
+      ${bodyRows}${hasTotals && totalRow}
+    </tbody>
+  </table>`;
+}
+
+export function buildReportHeader(header: { ownerName: string; title: string; subtitle: string }): Html {
+  return html`<header>
+    <p class="label">${header.ownerName}</p>
+    <h1>${header.title}</h1>
+    <p>${header.subtitle}</p>
+  </header>`;
+}
+
+export function buildNoteList(notes: string[]): Html {
+  return html`<ul class="notes">
+    ${notes.map((note) => html`<li>${note}</li>`)}
+  </ul>`;
+}
