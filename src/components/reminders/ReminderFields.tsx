@@ -1,5 +1,80 @@
-import type { BookingFieldsProps } from '../bookings/form/booking-form-props';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 
-export function ReminderFields(props: BookingFieldsProps) {
-  return null;
+import { BOOKING_REMINDER_KINDS } from '@/lib/booking';
+import { capitalizeText } from '@/lib/capitalize';
+import { toggleItem } from '@/lib/collections';
+
+import type { BookingFieldsProps } from '../bookings/form/booking-form-props';
+import { Button } from '../Button';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../overlays/Sheet';
+import { RowGroup } from '../RowGroup';
+import { SwitchRow } from '../SwitchRow';
+import { NotificationNotice } from './NotificationNotice';
+
+const REMINDER_ROWS = {
+  dayOf: {
+    icon: 'sunrise',
+    title: 'Day of gig',
+    subtitle: 'That morning, or the night before an early one',
+    needsTime: false,
+  },
+  arrival: { icon: 'clock', title: 'Arrival', subtitle: 'An hour before you’re due', needsTime: true },
+  leaveNow: {
+    icon: 'navigation',
+    title: 'Leave now',
+    subtitle: 'Open Showtally that day, and it times the drive',
+    needsTime: true,
+  },
+  wrapUp: {
+    icon: 'check-circle',
+    title: 'Wrap up',
+    subtitle: 'Next morning, to log pay, tips and miles',
+    needsTime: false,
+  },
+} as const;
+
+export function ReminderFields({ form: { control } }: BookingFieldsProps) {
+  const { field } = useController({ control, name: 'reminderKinds' });
+  const hasTime = useWatch({ control, name: ['arrivalTime', 'startTime'] }).some(Boolean);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const chosenTitles = BOOKING_REMINDER_KINDS.filter((kind) => field.value.includes(kind)).map((kind) =>
+    REMINDER_ROWS[kind].title.toLowerCase(),
+  );
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="bell"
+          iconColor="date"
+          title="Reminders"
+          subtitle={capitalizeText(chosenTitles.join(', ')) || 'None'}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
+      {chosenTitles.length > 0 && <NotificationNotice />}
+      {isSheetOpen && (
+        <Sheet title="Reminders" onClose={() => setIsSheetOpen(false)}>
+          <RowGroup>
+            {BOOKING_REMINDER_KINDS.map((kind) => {
+              const { needsTime, subtitle, ...rowProps } = REMINDER_ROWS[kind];
+              return (
+                <SwitchRow
+                  key={kind}
+                  {...rowProps}
+                  iconColor="date"
+                  subtitle={needsTime && !hasTime ? 'Starts once the gig has a time' : subtitle}
+                  isOn={field.value.includes(kind)}
+                  onChange={() => field.onChange(toggleItem(field.value, kind))}
+                />
+              );
+            })}
+          </RowGroup>
+          <Button label="Done" onPress={() => setIsSheetOpen(false)} />
+        </Sheet>
+      )}
+    </>
+  );
 }

@@ -47,6 +47,25 @@ CREATE TABLE `cuts` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `cuts_by_booking` ON `cuts` (`booking_id`,`person_id`);--> statement-breakpoint
 CREATE INDEX `cuts_by_person` ON `cuts` (`person_id`);--> statement-breakpoint
+CREATE TABLE `device_calendars` (
+	`id` text PRIMARY KEY NOT NULL,
+	`system_id` text NOT NULL,
+	`title` text NOT NULL,
+	`account_name` text NOT NULL,
+	`chosen_at_ms` integer NOT NULL,
+	`default_fields` text
+);
+--> statement-breakpoint
+CREATE TABLE `device_calendar_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`calendar_id` text NOT NULL,
+	`system_calendar_id` text NOT NULL,
+	`event_id` text NOT NULL,
+	`event_title` text NOT NULL,
+	`event_start_key` text NOT NULL,
+	`fingerprint` text
+);
+--> statement-breakpoint
 CREATE TABLE `invoice_numbers` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`number` text NOT NULL
@@ -211,6 +230,36 @@ CREATE INDEX `songs_by_title` ON `songs` (`normalized_title`);--> statement-brea
 CREATE INDEX `songs_by_artist` ON `songs` (`normalized_artist`,`search_text`);--> statement-breakpoint
 CREATE INDEX `songs_by_genre` ON `songs` (`normalized_genre`,`search_text`);--> statement-breakpoint
 CREATE INDEX `songs_by_key` ON `songs` (`key`,`search_text`);--> statement-breakpoint
+CREATE TABLE `device_drive_estimates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`latitude` real NOT NULL,
+	`longitude` real NOT NULL,
+	`duration_seconds` integer NOT NULL,
+	`distance_meters` integer NOT NULL,
+	`estimated_at_ms` integer NOT NULL,
+	`origin_latitude` real NOT NULL,
+	`origin_longitude` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `device_forecasts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`latitude` real NOT NULL,
+	`longitude` real NOT NULL,
+	`showtime_ms` integer NOT NULL,
+	`temperature_fahrenheit` real NOT NULL,
+	`rain_chance_percent` integer NOT NULL,
+	`fetched_at_ms` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `device_trips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`latitude` real NOT NULL,
+	`longitude` real NOT NULL,
+	`duration_seconds` integer NOT NULL,
+	`distance_meters` integer NOT NULL,
+	`estimated_at_ms` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `contacts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`venue_id` text NOT NULL,

@@ -1,0 +1,7 @@
+import { getReminderAccess } from '@/services/reminders/reminder-access';
+
+import { useServiceQuery } from './queries';
+
+export function useReminderAccess() {
+  return useServiceQuery(['reminderAccess'], getReminderAccess);
+}
