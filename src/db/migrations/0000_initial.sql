@@ -1,3 +1,36 @@
+CREATE TABLE `device_backup_states` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` integer NOT NULL,
+	`has_changes` integer NOT NULL,
+	`idempotency_key` text,
+	`last_success_at_ms` integer,
+	`has_conflict` integer NOT NULL,
+	`failure` text,
+	`failed_run_count` integer NOT NULL,
+	`retry_at_ms` integer NOT NULL,
+	`is_recovery_code_saved` integer NOT NULL,
+	`replaced_snapshot` text
+);
+--> statement-breakpoint
+CREATE TABLE `device_photo_downloads` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `device_restore_markers` (
+	`encrypted_values` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `device_restores` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`restored_at_ms` integer NOT NULL,
+	`undo_file_name` text NOT NULL,
+	`stale_revision` integer
+);
+--> statement-breakpoint
+CREATE TABLE `device_uploaded_photos` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `bookings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`venue_id` text NOT NULL,

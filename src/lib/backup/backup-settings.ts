@@ -1,1 +1,6 @@
-export const backupSettingsShape = {};
+import { z } from 'zod';
+
+export const backupSettingsShape = {
+  isDataBackupOn: z.boolean().default(true),
+  isPhotoBackupOn: z.boolean().default(true),
+};

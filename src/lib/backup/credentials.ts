@@ -11,6 +11,8 @@ export interface Credentials {
   token: string;
   /** The AES-256 key, which never leaves the phone. */
   key: Uint8Array;
+  /** Names the backup in SQLite. It gives no access. */
+  backupId: string;
 }
 
 function deriveBytes(secret: string, purpose: string): Uint8Array {
@@ -23,5 +25,6 @@ export function deriveCredentials(secret: string): Credentials {
     secret,
     token: bytesToHex(deriveBytes(secret, 'showtally/v1/install-token')),
     key: deriveBytes(secret, 'showtally/v1/backup-key'),
+    backupId: bytesToHex(deriveBytes(secret, 'showtally/v1/backup-id')),
   };
 }

@@ -10,18 +10,19 @@ const secretMutex = new Mutex();
 const credentialCache = new WeakMap<ServiceContext, Credentials>();
 
 /** A failed read rejects. It must not create a secret, which would orphan the backup. */
-async function readOrCreateSecret({ ports }: ServiceContext): Promise<string> {
-  const storedSecret = await ports.secrets.getItem(SECRET_KEY);
+export async function readOrCreateSecret({ ports }: ServiceContext, storageKey: string): Promise<string> {
+  const storedSecret = await ports.secrets.getItem(storageKey);
   if (storedSecret !== null) return storedSecret;
 
   const secret = bytesToHex(ports.crypto.createRandomBytes(SECRET_BYTE_COUNT));
-  await ports.secrets.setItem(SECRET_KEY, secret);
+  await ports.secrets.setItem(storageKey, secret);
   return secret;
 }
 
 export function getInstallCredentials(context: ServiceContext): Promise<Credentials> {
   return secretMutex.runExclusive(async () => {
-    const credentials = credentialCache.get(context) ?? deriveCredentials(await readOrCreateSecret(context));
+    const credentials =
+      credentialCache.get(context) ?? deriveCredentials(await readOrCreateSecret(context, SECRET_KEY));
     credentialCache.set(context, credentials);
     return credentials;
   });
