@@ -1,3 +1,7 @@
-import type { PhotoCapture } from '@/ports/photo-capture';
+import { createPhotoCapture } from '@/adapters/receipts/create-photo-capture';
 
-export const photoCapture: PhotoCapture = {};
+import { createBrowserPermission } from './permission';
+import { uriFiles } from './uri-files';
+
+/** The computer's camera and file chooser, through the same Expo modules as on a phone. */
+export const photoCapture = createPhotoCapture(uriFiles, createBrowserPermission('camera'));

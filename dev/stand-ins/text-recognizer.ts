@@ -1,3 +1,6 @@
-import type { TextRecognizer } from '@/ports/text-recognizer';
+import { createTesseractRecognizer } from '@/adapters/receipts/tesseract-recognizer';
 
-export const textRecognizer: TextRecognizer = {};
+import { uriFiles } from './uri-files';
+
+/** Android's recognizer. It shares the page's thread here, so the preview pauses while it reads. */
+export const textRecognizer = createTesseractRecognizer(uriFiles);

@@ -1,3 +1,10 @@
-import type { PhotoCapture } from '@/ports/photo-capture';
+import { Camera } from 'expo-camera';
 
-export const photoCapture: PhotoCapture = {};
+import { createPermission } from './permission';
+import { createPhotoCapture } from './receipts/create-photo-capture';
+import { uriFiles } from './receipts/uri-files';
+
+export const photoCapture = createPhotoCapture(
+  uriFiles,
+  createPermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
+);

@@ -1,5 +1,17 @@
+import type { TextLine } from '@/lib/receipts/text-line';
 import type { TextRecognizer } from '@/ports/text-recognizer';
 
-export function createFakeTextRecognizer(): TextRecognizer {
-  return {};
+interface OpenRequest {
+  resolveRequest: (lines: TextLine[]) => void;
+  rejectRequest: (error: Error) => void;
+}
+
+/** A request stays in `openRequests` until the test answers it. */
+export function createFakeTextRecognizer(): TextRecognizer & { openRequests: OpenRequest[] } {
+  const openRequests: OpenRequest[] = [];
+  return {
+    openRequests,
+    recognizeText: () =>
+      new Promise((resolveRequest, rejectRequest) => openRequests.push({ resolveRequest, rejectRequest })),
+  };
 }

@@ -1,0 +1,69 @@
+/**
+ * What a label says about its amount. `charge` is a weak word for the total, such as "Amount". `adjustment`
+ * is added to or subtracted from the bill. `information` is no part of it, and `item` is any other label.
+ */
+export type AmountRole =
+  | 'total'
+  | 'charge'
+  | 'subtotal'
+  | 'adjustment'
+  | 'tip'
+  | 'payment'
+  | 'change'
+  | 'cashBack'
+  | 'refund'
+  | 'information'
+  | 'item';
+
+const TAX = 'TAX|GST|HST|PST|VAT';
+const CARD = 'VISA|MASTER|AMEX|AMERICANEXPRESS|DISCOVER|DEBIT|CREDIT';
+const TOTAL = 'T[OQD]TA[LI]';
+
+/** The first match decides. A label is matched as its letters alone, because OCR drops spaces. */
+const ROLE_PATTERNS: [AmountRole, RegExp][] = [
+  [
+    'information',
+    /REMAINING|(?:CARD|NEW|PREVIOUS|PRIOR|AVAILABLE|ENDING|REWARDS?)BAL|POINTS|EARN|YOUSAVE|YTD/,
+  ],
+  ['information', /GALLONS|LIT(?:ER|RE)S|PRICEG|PERGAL|WEIGHT|HOURS|MILES|ELIGIBLE|TAXABLE|PREAUTH|^[FH]SA/],
+  ['information', new RegExp(`${TOTAL}(?:QTY|QUANTITY|UNITS?|ITEMS?$|NUMBER|NOOF|ITEMSSOLD)`)],
+  ['refund', new RegExp(`^(?:${TOTAL}|AMOUNT)?REFUND(?:ED)?(?:${TOTAL}|AMOUNT|DUE)?$`)],
+  [
+    'subtotal',
+    new RegExp(
+      `S[UO]?[BH]T[OQ]?T|UB${TOTAL}|${TOTAL}.*(?:EXCL|BEFORE)|(?:ITEMS?|MERCHANDISE|PRETAX)${TOTAL}`,
+    ),
+  ],
+  ['cashBack', /CASHBACK/],
+  ['change', /^(?:YOUR|CASH|TOTAL)?CHANGE|CHANGEDUE/],
+  ['total', new RegExp(`${TOTAL}.*(?:INC|WITH|AFTER|ROUNDED)|ROUNDE?D${TOTAL}`)],
+  ['tip', /^(?:ADD|ADDED|ADDITIONAL|DRIVER|TOTAL)?TIP|TIP$|GRATUITY/],
+  ['adjustment', new RegExp(`(?:${TAX})(?!I$|IFARE)|DISCOUNT|SAVING|COUPON|PROMO|ROUND(?:ING|ADJ)|TRADEIN`)],
+  [
+    'adjustment',
+    /SERVICECH|SVC|SURCHARGE|SHIPPING|DELIVERY|(?:SERVICE|CARD|BOOKING|CONVENIENCE|TOTAL)FEE|NONCASH/,
+  ],
+  ['payment', new RegExp(`TEND(?:ER|ERED)?$|${TOTAL}(?:PAYMENTS?|CREDITS)|DEPOSIT(?:PAID|APPLIED)`)],
+  [
+    'total',
+    new RegExp(
+      `${TOTAL}|(?:BAL|BALANCE|AMOUNT|AMT|PAYMENT)(?:DUE|PAYABLE)|^BALANCE$|TOPAY$|PLEASEPAY|NETT?(?:AMT|AMOUNT)`,
+    ),
+  ],
+  [
+    'payment',
+    new RegExp(`${CARD}|CASH(?!IER|EW)|^CARD|GIFTCARD|^MC$|PAYMENT|PAID|CHARGED|(?:APPLE|GOOGLE)PAY|PAYPAL`),
+  ],
+  ['charge', /^(?:FUEL|GAS|SALE|PURCHASE|PARKING|TRANSACTION)?(?:AMOUNT|AMT|SALE|PURCHASE|FEE|FARE)$/],
+];
+
+/** Digits that OCR reads in place of a letter: "T0TAL". */
+const LETTERS_BY_DIGIT: Record<string, string> = { 0: 'O', 1: 'L', 4: 'A', 5: 'S', 8: 'B' };
+
+export function getAmountRole(label: string): AmountRole {
+  const letters = label
+    .replace(/(?<=[A-Z])\d(?=[A-Z])|(?<=TA)1\b/g, (digit) => LETTERS_BY_DIGIT[digit] ?? digit)
+    .replace(/[^A-Z]/g, '')
+    .replace(/(?:USD|CAD|EUR|GBP)$/, '');
+  return ROLE_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? 'item';
+}

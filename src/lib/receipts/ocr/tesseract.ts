@@ -1,0 +1,82 @@
+import { gunzipSync } from 'fflate';
+import { createOCREngine, layoutFlags, type OCREngine, type TextItem } from 'tesseract-wasm';
+
+import type { TextLine } from '../text-line';
+import { convertToGray, convertToRgba, type GrayImage, type RgbaImage, transformImage } from './gray-image';
+import { removeBackground } from './remove-background';
+import { estimateSkewRadians } from './skew';
+
+/** Reads the page as one block. Automatic layout analysis drops a column of short amounts. */
+const SINGLE_BLOCK_MODE = '6';
+/** A smaller image is enlarged, because Tesseract misreads letters below about 20 pixels. */
+const MIN_PIXEL_COUNT = 1_500_000;
+const MAX_ENLARGEMENT = 2.5;
+const MIN_CONFIDENCE = 0.3;
+const LEGIBLE_CONFIDENCE = 0.75;
+/** With fewer legible words, the photo is probably sideways or upside down. */
+const MIN_LEGIBLE_WORD_COUNT = 4;
+const QUARTER_TURNS = [0, 1, 3, 2];
+
+export async function createEngine(wasmBinary: Uint8Array, gzippedModel: Uint8Array): Promise<OCREngine> {
+  const engine = await createOCREngine({ wasmBinary });
+  engine.loadModel(gunzipSync(gzippedModel));
+  return engine;
+}
+
+function recognizeWords(engine: OCREngine, image: GrayImage): TextItem[] {
+  const enlargement = Math.sqrt(MIN_PIXEL_COUNT / image.pixels.length);
+  const scale = Math.min(Math.max(enlargement, 1), MAX_ENLARGEMENT);
+  engine.loadImage(convertToRgba(transformImage(image, estimateSkewRadians(image), scale)) as ImageData);
+  // loadImage resets the mode.
+  engine.setVariable('tessedit_pageseg_mode', SINGLE_BLOCK_MODE);
+  return engine.getTextBoxes('word');
+}
+
+function countLegibleWords(words: TextItem[]): number {
+  return words.filter((word) => word.confidence >= LEGIBLE_CONFIDENCE && /[a-z]{4}|\d\.\d\d/i.test(word.text))
+    .length;
+}
+
+/** Splits each of Tesseract's lines where the gap between two words is wider than a few spaces. */
+function groupWords(words: TextItem[]): TextItem[][] {
+  const groups: TextItem[][] = [];
+  for (const word of words) {
+    if (word.flags & layoutFlags.StartOfLine) groups.push([]);
+    if (word.confidence < MIN_CONFIDENCE) continue;
+    const previous = groups.at(-1)?.at(-1)?.rect;
+    if (previous && word.rect.left - previous.right > 2.5 * (word.rect.bottom - word.rect.top))
+      groups.push([]);
+    groups.at(-1)?.push(word);
+  }
+  return groups;
+}
+
+function joinWords(words: TextItem[]): TextLine {
+  const x = Math.min(...words.map((word) => word.rect.left));
+  const y = Math.min(...words.map((word) => word.rect.top));
+  return {
+    text: words.map((word) => word.text).join(' '),
+    x,
+    y,
+    width: Math.max(...words.map((word) => word.rect.right)) - x,
+    height: Math.max(...words.map((word) => word.rect.bottom)) - y,
+  };
+}
+
+/** Returns the lines of `image` as if it were upright, or none when it is illegible in every orientation. */
+export function recognizeLines(engine: OCREngine, image: RgbaImage): TextLine[] {
+  const page = removeBackground(convertToGray(image));
+  for (const turnCount of QUARTER_TURNS) {
+    const words = recognizeWords(
+      engine,
+      turnCount === 0 ? page : transformImage(page, (turnCount * Math.PI) / 2),
+    );
+    if (countLegibleWords(words) >= MIN_LEGIBLE_WORD_COUNT) {
+      // Specks and the paper's edge are read as one or two characters.
+      return groupWords(words)
+        .map(joinWords)
+        .filter((line) => /\S{3}/.test(line.text));
+    }
+  }
+  return [];
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { selectReceiptPhotoIds } from '@/db/receipts';
+import { DAY_MS } from '@/lib/calendar-date';
+import { getPhotoFileName } from '@/lib/file-name';
+
+import type { ServiceContext } from '../context';
+
+/** Long enough for a user to notice a wrong restore, and to restore the right backup. */
+const RETENTION_MS = 30 * DAY_MS;
+
+/** Kept outside the database, which a restore replaces. */
+const ORPHANS_KEY = 'orphaned-photos';
+
+/** Maps a file's name to the time at which it was first found without an entry. */
+const orphansSchema = z.record(z.string(), z.number());
+
+async function listOrphanedFileNames({ ports, database }: ServiceContext): Promise<string[]> {
+  const fileNames = await ports.photoFiles.listFileNames();
+  const referencedNames = new Set((await database.runQuery(selectReceiptPhotoIds)).map(getPhotoFileName));
+  return fileNames.filter((fileName) => !referencedNames.has(fileName));
+}
+
+/** Deletes the photos that every run of the last `RETENTION_MS` has found without an entry. */
+export async function deleteOrphanedPhotos(context: ServiceContext) {
+  const { device, photoFiles, preferences } = context.ports;
+  const nowMs = device.getNowMs();
+  const knownOrphans = orphansSchema.parse(JSON.parse((await preferences.getItem(ORPHANS_KEY)) ?? '{}'));
+
+  const remainingOrphans: typeof knownOrphans = {};
+  for (const fileName of await listOrphanedFileNames(context)) {
+    const orphanedAtMs = knownOrphans[fileName] ?? nowMs;
+    if (nowMs - orphanedAtMs < RETENTION_MS) remainingOrphans[fileName] = orphanedAtMs;
+    else await photoFiles.deleteFile(fileName);
+  }
+  await preferences.setItem(ORPHANS_KEY, JSON.stringify(remainingOrphans));
+}
