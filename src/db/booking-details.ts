@@ -1,58 +1,64 @@
-import { and, inArray, max } from 'drizzle-orm';
+import { getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import type { BookingDetail } from '@/lib/booking';
-import { groupBy } from '@/lib/collections';
+import type { CalendarDate } from '@/lib/calendar-date';
 
 import { type BookingCondition, matchBookingIds } from './booking-conditions';
-import { buildBookingIdQuery, selectBookingSummaries } from './bookings';
-import { selectCutDetails } from './cuts';
+import {
+  type BookingListOptions,
+  bookingSummaryColumns,
+  buildBookingIdQuery,
+  selectBookings,
+} from './bookings';
 import type { Db } from './database';
 import { matchBalanceInvoices } from './invoices';
+import { buildJsonArray, buildJsonObject, defineJsonSelection } from './json-select';
 import { moneyEntryColumns } from './money-entries';
-import { cuts } from './schema/bookings';
+import { bookings, cuts } from './schema/bookings';
 import { invoices } from './schema/invoices';
-import { bookingPayments, moneyEntries } from './schema/money';
+import { bookingPayments, cutPayments, moneyEntries } from './schema/money';
+import { people } from './schema/people';
 
-function groupByBookingId<Row extends { bookingId: string | null }>(rows: Row[]) {
-  return groupBy(rows, (row) => row.bookingId);
-}
+const cutJson = buildJsonObject({
+  ...getTableColumns(cuts),
+  personName: people.name,
+  payments: buildJsonArray(
+    buildJsonObject(getTableColumns(cutPayments)),
+    sql`from ${cutPayments} where ${cutPayments.cutId} = ${cuts.id}`,
+    cutPayments.date,
+  ),
+});
 
-/** Loads the matching bookings in date order, with one query per child table whatever their number. */
-export async function selectBookingDetails(db: Db, condition: BookingCondition): Promise<BookingDetail[]> {
-  const summaries = await selectBookingSummaries(db, condition);
-  if (summaries.length === 0) return [];
+const detailSelection = defineJsonSelection(
+  buildJsonObject({
+    ...bookingSummaryColumns,
+    cuts: buildJsonArray(
+      cutJson,
+      sql`from ${cuts} join ${people} on ${people.id} = ${cuts.personId} where ${cuts.bookingId} = ${bookings.id}`,
+      cuts.sortIndex,
+    ),
+    payments: buildJsonArray(
+      buildJsonObject(getTableColumns(bookingPayments)),
+      sql`from ${bookingPayments} where ${bookingPayments.bookingId} = ${bookings.id}`,
+      bookingPayments.date,
+    ),
+    entries: buildJsonArray(
+      buildJsonObject(moneyEntryColumns),
+      sql`from ${moneyEntries} where ${moneyEntries.bookingId} = ${bookings.id}`,
+      moneyEntries.date,
+    ),
+    invoiceDueDate: sql<CalendarDate | null>`(select max(${invoices.dueDate}) from ${invoices}
+      where ${invoices.bookingId} = ${bookings.id} and ${matchBalanceInvoices()})`,
+  }),
+);
 
-  const bookingIds = buildBookingIdQuery(db, condition);
-  const cutGroups = groupByBookingId(await selectCutDetails(db, inArray(cuts.bookingId, bookingIds)));
-  const paymentGroups = groupByBookingId(
-    await db
-      .select()
-      .from(bookingPayments)
-      .where(inArray(bookingPayments.bookingId, bookingIds))
-      .orderBy(bookingPayments.date),
-  );
-  const entryGroups = groupByBookingId(
-    await db
-      .select(moneyEntryColumns)
-      .from(moneyEntries)
-      .where(inArray(moneyEntries.bookingId, bookingIds))
-      .orderBy(moneyEntries.date),
-  );
-  const invoiceGroups = groupByBookingId(
-    await db
-      .select({ bookingId: invoices.bookingId, dueDate: max(invoices.dueDate) })
-      .from(invoices)
-      .where(and(inArray(invoices.bookingId, bookingIds), matchBalanceInvoices()))
-      .groupBy(invoices.bookingId),
-  );
-
-  return summaries.map((booking) => ({
-    ...booking,
-    cuts: cutGroups.get(booking.id) ?? [],
-    payments: paymentGroups.get(booking.id) ?? [],
-    entries: entryGroups.get(booking.id) ?? [],
-    invoiceDueDate: invoiceGroups.get(booking.id)?.[0]?.dueDate ?? null,
-  }));
+/** Loads the matching bookings with their cuts, payments and entries, in one query. */
+export function selectBookingDetails(
+  db: Db,
+  condition: BookingCondition,
+  options?: BookingListOptions,
+): Promise<BookingDetail[]> {
+  return selectBookings(db, detailSelection, condition, options);
 }
 
 export async function selectBookingDetail(db: Db, id: string): Promise<BookingDetail | null> {

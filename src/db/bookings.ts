@@ -1,10 +1,11 @@
-import { and, asc, count, desc, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Booking, BookingStatus, BookingSummary } from '@/lib/booking';
 import type { Page } from '@/lib/page';
 
 import { type BookingCondition, orderByDistanceFrom } from './booking-conditions';
 import type { Db } from './database';
+import { buildJsonObject, defineJsonSelection, readRecords } from './json-select';
 import { bookings } from './schema/bookings';
 import { moneyEntries } from './schema/money';
 import { bands } from './schema/people';
@@ -12,37 +13,59 @@ import { venues } from './schema/venues';
 import { buildSearchText, matchSearchText, omitSearchText } from './search-text';
 import { upsertRows } from './upsert';
 
-const summaryColumns = {
+export const bookingSummaryColumns = {
   ...omitSearchText(getTableColumns(bookings)),
   venueName: venues.name,
   bandName: bands.name,
 };
 
-interface BookingListOptions {
+const summarySelection = defineJsonSelection(buildJsonObject(bookingSummaryColumns));
+
+export interface BookingListOptions {
   isNewestFirst?: boolean;
   /** Sorts by the distance of the start from this instant. */
   nearestToMs?: number;
   page?: Page;
 }
 
+function getBookingOrder({ isNewestFirst, nearestToMs }: BookingListOptions): SQL[] {
+  if (nearestToMs !== undefined) return [orderByDistanceFrom(nearestToMs)];
+  return [bookings.date, bookings.startsAtMs].map(isNewestFirst ? desc : asc);
+}
+
+/** Selects `selection` for the matching bookings, oldest first unless `options` says otherwise. */
+export function selectBookings<Value>(
+  db: Db,
+  selection: { record: SQL<Value> },
+  condition: BookingCondition,
+  options: BookingListOptions = {},
+): Promise<Value[]> {
+  const { page } = options;
+  const order = getBookingOrder(options);
+  // SQLite builds a row's JSON before it sorts, so a page is first narrowed to its ids.
+  const pageIds =
+    page &&
+    buildBookingIdQuery(db, condition)
+      .orderBy(...order)
+      .limit(page.limit)
+      .offset(page.offset);
+  return readRecords(
+    db
+      .select(selection)
+      .from(bookings)
+      .innerJoin(venues, eq(venues.id, bookings.venueId))
+      .leftJoin(bands, eq(bands.id, bookings.bandId))
+      .where(pageIds ? inArray(bookings.id, pageIds) : condition)
+      .orderBy(...order),
+  );
+}
+
 export function selectBookingSummaries(
   db: Db,
   condition: BookingCondition,
-  { isNewestFirst = false, nearestToMs, page }: BookingListOptions = {},
+  options?: BookingListOptions,
 ): Promise<BookingSummary[]> {
-  const orderColumn = isNewestFirst ? desc : asc;
-  const order =
-    nearestToMs === undefined
-      ? [orderColumn(bookings.date), orderColumn(bookings.startsAtMs)]
-      : [orderByDistanceFrom(nearestToMs)];
-  const query = db
-    .select(summaryColumns)
-    .from(bookings)
-    .innerJoin(venues, eq(venues.id, bookings.venueId))
-    .leftJoin(bands, eq(bands.id, bookings.bandId))
-    .where(condition)
-    .orderBy(...order);
-  return page ? query.limit(page.limit).offset(page.offset) : query;
+  return selectBookings(db, summarySelection, condition, options);
 }
 
 /** Matches bookings whose own text, or whose venue's, contains every word of `query`. */

@@ -1,33 +1,12 @@
-import { eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
-import { groupBy } from '@/lib/collections';
-import type { Cut, CutDetail } from '@/lib/cuts';
+import type { Cut } from '@/lib/cuts';
 
 import type { BookingCondition } from './booking-conditions';
 import type { Db } from './database';
 import { matchIds } from './match-ids';
 import { bookings, cuts } from './schema/bookings';
-import { cutPayments } from './schema/money';
-import { people } from './schema/people';
 import { upsertRows } from './upsert';
-
-/** Returns the cuts that match `condition`, a condition on the `cuts` table, in lineup order. */
-export async function selectCutDetails(db: Db, condition: SQL | undefined): Promise<CutDetail[]> {
-  const cutRows = await db
-    .select({ ...getTableColumns(cuts), personName: people.name })
-    .from(cuts)
-    .innerJoin(people, eq(people.id, cuts.personId))
-    .where(condition)
-    .orderBy(cuts.sortIndex);
-  const payments = await db
-    .select(getTableColumns(cutPayments))
-    .from(cutPayments)
-    .innerJoin(cuts, eq(cuts.id, cutPayments.cutId))
-    .where(condition)
-    .orderBy(cutPayments.date);
-  const paymentsByCutId = groupBy(payments, (payment) => payment.cutId);
-  return cutRows.map((cut) => ({ ...cut, payments: paymentsByCutId.get(cut.id) ?? [] }));
-}
 
 export function matchPersonInLineup(db: Db, personId: string): BookingCondition {
   return inArray(

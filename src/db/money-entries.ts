@@ -11,6 +11,7 @@ import {
 import type { Page } from '@/lib/page';
 
 import type { Db } from './database';
+import { buildJsonObject, defineJsonSelection, readRecords } from './json-select';
 import { matchIds } from './match-ids';
 import { bookings } from './schema/bookings';
 import { moneyEntries } from './schema/money';
@@ -19,6 +20,8 @@ import { buildSearchText, omitSearchText } from './search-text';
 import { upsertRows } from './upsert';
 
 export const moneyEntryColumns = omitSearchText(getTableColumns(moneyEntries));
+
+const entrySelection = defineJsonSelection(buildJsonObject(moneyEntryColumns));
 
 export async function selectMoneyEntry(db: Db, id: string): Promise<MoneyEntry | null> {
   return (await db.select(moneyEntryColumns).from(moneyEntries).where(eq(moneyEntries.id, id)).get()) ?? null;
@@ -30,11 +33,9 @@ function matchEntryDates({ startDate, endDate }: DateRange) {
 
 /** Oldest first. */
 export function selectEntriesInRange(db: Db, range: DateRange): Promise<MoneyEntry[]> {
-  return db
-    .select(moneyEntryColumns)
-    .from(moneyEntries)
-    .where(matchEntryDates(range))
-    .orderBy(moneyEntries.date);
+  return readRecords(
+    db.select(entrySelection).from(moneyEntries).where(matchEntryDates(range)).orderBy(moneyEntries.date),
+  );
 }
 
 /** Newest first. The commission of a gig after `today` is left out, because it does not count yet. */

@@ -17,7 +17,7 @@ export async function upsertRows<Table extends SQLiteTable & { id: SQLiteColumn 
 ) {
   const assignments = Object.keys(getTableColumns(table))
     .filter((key) => key !== 'id')
-    .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]);
+    .map((key) => [key, sql.raw(`excluded."${toSnakeCase(key)}"`)]);
   const set: SQLiteUpdateSetSource<Table> = Object.fromEntries(assignments);
 
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {

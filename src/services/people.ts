@@ -1,7 +1,5 @@
 import { deleteMemberships, selectBands } from '@/db/bands';
-import { matchBookingIds } from '@/db/booking-conditions';
 import { selectBookingDetails } from '@/db/booking-details';
-import { selectBookingSummaries } from '@/db/bookings';
 import { countPersonCuts, matchPersonInLineup } from '@/db/cuts';
 import { deletePersonRow, type PersonFilter, selectPeople, selectPerson, upsertPeople } from '@/db/people';
 import type { BookingDetail } from '@/lib/booking';
@@ -44,16 +42,13 @@ export function listPersonCuts(
   page: Page,
 ): Promise<PersonCut[]> {
   return database.runQuery(async (db) => {
-    const summaries = await selectBookingSummaries(db, matchPersonInLineup(db, personId), {
+    const bookings = await selectBookingDetails(db, matchPersonInLineup(db, personId), {
       isNewestFirst: true,
       page,
     });
-    const bookings = await selectBookingDetails(db, matchBookingIds(summaries.map((booking) => booking.id)));
-    return bookings
-      .reverse()
-      .flatMap((booking) =>
-        booking.cuts.filter((cut) => cut.personId === personId).map((cut) => ({ ...cut, booking })),
-      );
+    return bookings.flatMap((booking) =>
+      booking.cuts.filter((cut) => cut.personId === personId).map((cut) => ({ ...cut, booking })),
+    );
   });
 }
 

@@ -1,7 +1,5 @@
 import { matchReceivable, selectOpenCuts } from '@/db/balances';
-import { matchBookingIds } from '@/db/booking-conditions';
 import { selectBookingDetails } from '@/db/booking-details';
-import { buildBookingIdQuery } from '@/db/bookings';
 import type { Db } from '@/db/database';
 import { selectPersonPayments } from '@/db/payments';
 import type { AttentionItem } from '@/lib/attention';
@@ -25,9 +23,7 @@ export interface Receivable extends BookingDetail {
 async function loadReceivables(context: ServiceContext, db: Db): Promise<Receivable[]> {
   const nowMs = context.ports.device.getNowMs();
   const today = getToday(context);
-  // The condition reads every booking, so it runs once here and not once per child table.
-  const idRows = await buildBookingIdQuery(db, matchReceivable(db, nowMs));
-  const bookings = await selectBookingDetails(db, matchBookingIds(idRows.map((row) => row.id)));
+  const bookings = await selectBookingDetails(db, matchReceivable(db, nowMs));
   return bookings.map((booking) => ({
     ...booking,
     balanceCents: calculateBalanceCents(booking),
