@@ -1,9 +1,30 @@
+import { eq, inArray } from 'drizzle-orm';
+
+import type { BookingCondition } from './booking-conditions';
 import type { Db } from './database';
+import { bookings } from './schema/bookings';
 import { bookingSetlists } from './schema/setlists';
+
+export function matchBookingsWithSetlist(db: Db, setlistId: string): BookingCondition {
+  const bookingIds = db
+    .select({ id: bookingSetlists.bookingId })
+    .from(bookingSetlists)
+    .where(eq(bookingSetlists.setlistId, setlistId));
+  return inArray(bookings.id, bookingIds);
+}
+
+export async function selectBookingSetlistId(db: Db, bookingId: string): Promise<string | null> {
+  const row = await db.select().from(bookingSetlists).where(eq(bookingSetlists.bookingId, bookingId)).get();
+  return row?.setlistId ?? null;
+}
 
 export async function upsertBookingSetlist(db: Db, bookingId: string, setlistId: string) {
   await db
     .insert(bookingSetlists)
     .values({ bookingId, setlistId })
     .onConflictDoUpdate({ target: bookingSetlists.bookingId, set: { setlistId } });
+}
+
+export async function deleteBookingSetlistRow(db: Db, bookingId: string) {
+  await db.delete(bookingSetlists).where(eq(bookingSetlists.bookingId, bookingId));
 }

@@ -35,6 +35,14 @@ export interface SetlistSummary extends SetlistTotals {
   name: string;
 }
 
+export function buildEntries(songs: SongSummary[], createId: () => string): SetlistEntry[] {
+  return songs.map((song) => ({ id: createId(), song }));
+}
+
+export function buildSection(name: string, songs: SongSummary[], createId: () => string): SetlistSection {
+  return { id: createId(), name, isCollapsed: false, entries: buildEntries(songs, createId) };
+}
+
 export function getEntries(sections: SetlistSection[]): SetlistEntry[] {
   return sections.flatMap((section) => section.entries);
 }

@@ -27,6 +27,13 @@ export interface Song extends SongSummary {
   lyrics: string;
 }
 
+export interface SongChoice extends SongSummary {
+  /** Whether the setlist that songs are being chosen for already has this one. */
+  isInSetlist: boolean;
+}
+
+export const TUNING_PRESETS = ['Standard', 'Drop D', 'Half step down', 'DADGAD', 'Open G', 'Open D'];
+
 const MAX_KEY_LENGTH = 12;
 const MAX_LYRICS_LENGTH = 50_000;
 const MIN_TEMPO_BPM = 20;
@@ -40,6 +47,10 @@ function normalizeMusicalKey(text: string): string {
   if (!note) return text;
   return `${note.toUpperCase()}${sharp ? '#' : ''}${flat ? 'b' : ''}${minor ? 'm' : ''}`;
 }
+
+export const keyField = optionalNameField
+  .transform(normalizeMusicalKey)
+  .pipe(createTextField(MAX_KEY_LENGTH));
 
 function parseTempoBpm(text: string): number | null {
   const tempoBpm = Math.round(Number(text.replace(',', '.')));
@@ -61,7 +72,7 @@ const lyricsField = z.string().transform((text, context) => {
 export const songFormSchema = z.object({
   title: createNameField('Give it a title.'),
   artist: optionalNameField,
-  key: optionalNameField.transform(normalizeMusicalKey).pipe(createTextField(MAX_KEY_LENGTH)),
+  key: keyField,
   genre: optionalNameField,
   tuning: optionalNameField,
   durationSeconds: createParsedField(parseDurationSeconds, describeDurationError),
@@ -103,6 +114,10 @@ export function buildSong(id: string, fields: Pick<SongInput, 'title'> & Partial
     ...fields,
     id,
   };
+}
+
+export function formatTempo({ tempoBpm }: SongSummary): string {
+  return tempoBpm === null ? '' : `${tempoBpm} BPM`;
 }
 
 /** Equal for two songs whose titles and artists differ only in case, accents or apostrophes. */

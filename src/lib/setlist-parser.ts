@@ -1,0 +1,123 @@
+import { UserError } from './errors';
+import { MAX_NAME_LENGTH, optionalNameField } from './fields';
+import { parseHeading } from './setlists/paste/headings';
+import { removeListMarkers } from './setlists/paste/list-markers';
+import { type ParsedSong, parseSongLine } from './setlists/paste/song-line';
+import {
+  flattenQuotedCells,
+  parseTableHeader,
+  parseTableRow,
+  type TableColumns,
+} from './setlists/paste/table';
+
+export interface ParsedSection {
+  /** Null for songs that follow no heading. */
+  name: string | null;
+  songs: ParsedSong[];
+}
+
+export interface ParsedSetlist {
+  sections: ParsedSection[];
+}
+
+interface Line {
+  lineNumber: number;
+  text: string;
+  /** Set for a row under a table's header row. */
+  columns?: TableColumns;
+}
+
+interface LineGroup {
+  name: string | null;
+  lines: Line[];
+}
+
+const MAX_LINE_COUNT = 1_000;
+const MAX_LINE_LENGTH = 1_000;
+/** Up to this many lines above a table's header row are its caption, not songs. */
+const MAX_CAPTION_LINE_COUNT = 3;
+
+const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+/** Control, zero-width and direction characters. The joiners U+200C and U+200D are part of spelling. */
+const INVISIBLE_CHARACTERS =
+  /[^\P{Cc}\t]|[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/gu;
+const RULE_OR_CODE_FENCE = /^```|^[\s\p{Pd}=_*~#.•·─━═|:]*$/u;
+
+function createLengthError(lineNumber: number): UserError {
+  return new UserError(
+    `Line ${lineNumber} is too long. Put one song on each line, and keep each name to ${MAX_NAME_LENGTH} characters.`,
+  );
+}
+
+function assertNameLength(name: string | null, { lineNumber }: Line) {
+  if (!optionalNameField.safeParse(name ?? '').success) throw createLengthError(lineNumber);
+}
+
+/** Keeps tabs, because they separate cells. */
+function cleanLine(text: string): string {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[^\S\t]+/g, ' ')
+    .normalize('NFC');
+}
+
+function splitLines(text: string): Line[] {
+  const lines = flattenQuotedCells(text)
+    .split(LINE_ENDING)
+    .map((lineText, index) => ({ lineNumber: index + 1, text: lineText }))
+    .filter((line) => line.text.trim() !== '');
+  if (lines.length === 0) throw new UserError('The list is empty. Paste or type one song on each line.');
+  if (lines.length > MAX_LINE_COUNT) {
+    const [lineCount, limit] = [lines.length, MAX_LINE_COUNT].map((count) => count.toLocaleString('en-US'));
+    throw new UserError(`That’s ${lineCount} lines. Paste up to ${limit} at a time.`);
+  }
+  const longLine = lines.find((line) => line.text.length > MAX_LINE_LENGTH);
+  if (longLine) throw createLengthError(longLine.lineNumber);
+  return lines
+    .map((line) => ({ ...line, text: cleanLine(line.text) }))
+    .filter((line) => !RULE_OR_CODE_FENCE.test(line.text));
+}
+
+function groupLinesByHeading(lines: Line[]): LineGroup[] {
+  let group: LineGroup = { name: null, lines: [] };
+  const groups = [group];
+  let columns: TableColumns | undefined;
+  for (const line of lines) {
+    const headerColumns = parseTableHeader(line.text);
+    const heading = parseHeading(line.text.trim());
+    if (headerColumns) {
+      if (!columns && group.lines.length <= MAX_CAPTION_LINE_COUNT) group.lines = [];
+      columns = headerColumns;
+    } else if (heading) {
+      assertNameLength(heading.name, line);
+      group = { name: heading.name, lines: heading.songText ? [{ ...line, text: heading.songText }] : [] };
+      groups.push(group);
+    } else {
+      group.lines.push(columns && line.text.includes(columns.delimiter) ? { ...line, columns } : line);
+    }
+  }
+  return groups;
+}
+
+function parseSongs(lines: Line[], unmarkedTexts: string[]): ParsedSong[] {
+  return lines.flatMap((line, index) => {
+    const song = line.columns
+      ? parseTableRow(line.text, line.columns)
+      : parseSongLine(unmarkedTexts[index] ?? '');
+    assertNameLength(song.title, line);
+    assertNameLength(song.artist, line);
+    return song.title === '' ? [] : [song];
+  });
+}
+
+/** Parses a list with one song on each line. Throws a `UserError` when `text` has no song or exceeds a limit. */
+export function parseSetlistText(text: string): ParsedSetlist {
+  const groups = groupLinesByHeading(splitLines(text));
+  const unmarkedTexts = removeListMarkers(groups.map(({ lines }) => lines.map((line) => line.text.trim())));
+  const sections = groups
+    .map(({ name, lines }, index) => ({ name, songs: parseSongs(lines, unmarkedTexts[index] ?? []) }))
+    .filter((section) => section.name !== null || section.songs.length > 0);
+  if (sections.every((section) => section.songs.length === 0))
+    throw new UserError('There are no song titles here. Put one song on each line.');
+  return { sections };
+}
