@@ -13,6 +13,10 @@ import { upsertRows } from './upsert';
 
 export type DriveEstimateRow = typeof driveEstimates.$inferSelect;
 
+export function matchEndingAfter(instantMs: number): BookingCondition {
+  return gt(bookings.endsAtMs, instantMs);
+}
+
 /** For `selectBookingsWithVenue` only, because it reads the venue. */
 export function matchOutdoor(): SQL {
   return sql`coalesce(${bookings.outdoorOverride}, ${venues.isOutdoor})`;

@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { isBookingOutdoor } from '@/lib/booking';
 import { MINUTE_MS } from '@/lib/calendar-date';
 import { getCoordinates } from '@/lib/coordinates';
@@ -6,6 +8,7 @@ import type { BookingView } from '@/services/bookings/booking-view';
 import type { ServiceContext } from '@/services/context';
 import { getDriveStatus, refreshDriveEstimate } from '@/services/travel/drive-estimates';
 import { getStoredForecast, refreshForecast } from '@/services/travel/forecasts';
+import { isLocationOn } from '@/services/travel/position';
 import { type RefreshOutcome, resetRefreshThrottle } from '@/services/travel/refresh-throttle';
 
 import { useAction } from './actions';
@@ -20,16 +23,22 @@ function useRefreshedQuery<Data>(
   loadStored: (context: ServiceContext) => Promise<Data>,
   refreshStored: (context: ServiceContext) => Promise<RefreshOutcome>,
 ) {
+  const queryClient = useQueryClient();
   const storedQuery = useServiceQuery(queryKey, loadStored);
   const refreshQuery = useServiceQuery(['refresh', ...queryKey], refreshStored, {
     refetchIntervalMs: MINUTE_MS,
   });
   const [retryRefresh, isRetrying] = useAction((context) => {
     resetRefreshThrottle(context);
-    return Promise.all([storedQuery.refetch(), refreshQuery.refetch()]);
+    // Every query reloads, because the drive and the forecast usually fail together.
+    return queryClient.invalidateQueries();
   });
   const outcome = refreshQuery.isError ? 'unreachable' : refreshQuery.data;
   return { data: storedQuery.data, outcome: isRetrying ? undefined : outcome, retryRefresh };
+}
+
+export function useIsLocationOn() {
+  return useServiceQuery(['isLocationOn'], isLocationOn);
 }
 
 export function useDriveStatus(venue: Venue) {

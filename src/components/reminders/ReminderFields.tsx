@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { BOOKING_REMINDER_KINDS } from '@/lib/booking';
+import { BOOKING_REMINDER_KINDS, type BookingReminderKind } from '@/lib/booking';
 import { capitalizeText } from '@/lib/capitalize';
 import { toggleItem } from '@/lib/collections';
+import { useIsLocationOn } from '@/state/travel';
 
 import type { BookingFieldsProps } from '../bookings/form/booking-form-props';
 import { Button } from '../Button';
@@ -24,7 +25,7 @@ const REMINDER_ROWS = {
   leaveNow: {
     icon: 'navigation',
     title: 'Leave now',
-    subtitle: 'Open Showtally that day, and it times the drive',
+    subtitle: 'Timed from where you last opened the app that day',
     needsTime: true,
   },
   wrapUp: {
@@ -38,10 +39,17 @@ const REMINDER_ROWS = {
 export function ReminderFields({ form: { control } }: BookingFieldsProps) {
   const { field } = useController({ control, name: 'reminderKinds' });
   const hasTime = useWatch({ control, name: ['arrivalTime', 'startTime'] }).some(Boolean);
+  const { data: isLocationOn } = useIsLocationOn();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const chosenTitles = BOOKING_REMINDER_KINDS.filter((kind) => field.value.includes(kind)).map((kind) =>
     REMINDER_ROWS[kind].title.toLowerCase(),
   );
+
+  function getSubtitle(kind: BookingReminderKind): string {
+    if (kind === 'leaveNow' && isLocationOn === false) return 'Location off, so you get the arrival reminder';
+    const { needsTime, subtitle } = REMINDER_ROWS[kind];
+    return needsTime && !hasTime ? 'Starts once the gig has a time' : subtitle;
+  }
 
   return (
     <>
@@ -58,19 +66,17 @@ export function ReminderFields({ form: { control } }: BookingFieldsProps) {
       {isSheetOpen && (
         <Sheet title="Reminders" onClose={() => setIsSheetOpen(false)}>
           <RowGroup>
-            {BOOKING_REMINDER_KINDS.map((kind) => {
-              const { needsTime, subtitle, ...rowProps } = REMINDER_ROWS[kind];
-              return (
-                <SwitchRow
-                  key={kind}
-                  {...rowProps}
-                  iconColor="date"
-                  subtitle={needsTime && !hasTime ? 'Starts once the gig has a time' : subtitle}
-                  isOn={field.value.includes(kind)}
-                  onChange={() => field.onChange(toggleItem(field.value, kind))}
-                />
-              );
-            })}
+            {BOOKING_REMINDER_KINDS.map((kind) => (
+              <SwitchRow
+                key={kind}
+                icon={REMINDER_ROWS[kind].icon}
+                iconColor="date"
+                title={REMINDER_ROWS[kind].title}
+                subtitle={getSubtitle(kind)}
+                isOn={field.value.includes(kind)}
+                onChange={() => field.onChange(toggleItem(field.value, kind))}
+              />
+            ))}
           </RowGroup>
           <Button label="Done" onPress={() => setIsSheetOpen(false)} />
         </Sheet>

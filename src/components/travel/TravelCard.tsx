@@ -4,32 +4,29 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Card } from '../Card';
-import { Column } from '../Flex';
+import { Column, Row } from '../Flex';
+import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
 interface TravelCardProps {
   label: string;
-  /** The card's value. */
   children: ReactNode;
-  /** An empty caption is left out. */
-  captions: string[];
-  /** Names what a tap does, for a card whose value is missing. */
+  /** Either one tells what a tap does. */
+  actionIcon?: IconName;
   actionLabel?: string;
   onPress?: () => void;
 }
 
 /** One of the two cards at the top of the gig sheet. */
-export function TravelCard({ label, children, captions, actionLabel, onPress }: TravelCardProps) {
+export function TravelCard({ label, children, actionIcon, actionLabel, onPress }: TravelCardProps) {
   return (
     <Card isFlexible onPress={onPress} style={styles.card}>
-      <Text variant="label">{label}</Text>
+      <Row justify="space-between" style={actionIcon && styles.headerWithIcon}>
+        <Text variant="label">{label}</Text>
+        {actionIcon && <Icon name={actionIcon} color="date" size={15} />}
+      </Row>
       <Column>
         {children}
-        {captions.filter(Boolean).map((caption) => (
-          <Text key={caption} variant="caption">
-            {caption}
-          </Text>
-        ))}
         {actionLabel ? (
           <Text variant="captionStrong" color="accent">
             {actionLabel}
@@ -41,5 +38,6 @@ export function TravelCard({ label, children, captions, actionLabel, onPress }: 
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md, paddingLeft: spacing.md + 2, paddingRight: spacing.xs },
+  card: { paddingVertical: spacing.md, paddingRight: spacing.xs },
+  headerWithIcon: { paddingRight: spacing.md },
 });

@@ -17,6 +17,7 @@ import type { BookingProps } from '../bookings/sheet/booking-props';
 import { Row } from '../Flex';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { CaptionPair } from './CaptionPair';
 import { TravelCard } from './TravelCard';
 import { getWeatherIcon } from './weather-icon';
 
@@ -38,30 +39,25 @@ export function WeatherCard({ booking }: BookingProps) {
   if (!forecast) {
     const reason = explainMissingForecast(booking, outcome, nowMs);
     return (
-      <TravelCard
-        label={label}
-        captions={[reason ?? '']}
-        {...(canRetry && { actionLabel: 'Retry', onPress: retryRefresh })}
-      >
+      <TravelCard label={label} {...(canRetry && { actionLabel: 'Retry', onPress: retryRefresh })}>
         <Text variant="bodyStrong" color={reason ? 'textPrimary' : 'textSecondary'}>
           {reason ? 'Forecast not yet available' : 'Checking the sky…'}
         </Text>
+        {reason !== null && <Text variant="caption">{reason}</Text>}
       </TravelCard>
     );
   }
   return (
     <TravelCard
       label={label}
-      captions={[
-        `${forecast.rainChancePercent}% chance of rain`,
-        `Open-Meteo · ${formatAge(forecast.fetchedAtMs, nowMs)}`,
-      ]}
       {...(canRetry && { actionLabel: 'Can’t update · Retry', onPress: retryRefresh })}
     >
       <Row gap="xs">
         <Icon name={getWeatherIcon(forecast)} size={18} />
         <Text variant="heading">{formatTemperature(forecast.temperatureFahrenheit)}</Text>
       </Row>
+      <Text variant="caption">{`${forecast.rainChancePercent}% chance of rain`}</Text>
+      <CaptionPair first="Open-Meteo" second={formatAge(forecast.fetchedAtMs, nowMs)} />
     </TravelCard>
   );
 }

@@ -22,8 +22,8 @@ export type RemindedBooking = BookingTimes &
 export interface BookingReminderOptions {
   nowMs: number;
   formatter: Formatter;
-  /** By venue id. */
-  driveEstimates: ReadonlyMap<string, DriveEstimate>;
+  /** By venue id. Null while location is off. */
+  driveEstimates: ReadonlyMap<string, DriveEstimate> | null;
 }
 
 type ReminderContent = Pick<Reminder, 'firesAtMs' | 'title' | 'body'>;
@@ -70,14 +70,19 @@ function buildDayOfContent(booking: RemindedBooking, { formatter }: BookingRemin
 
 function buildArrivalContent(
   booking: RemindedBooking,
-  { formatter }: BookingReminderOptions,
+  { formatter, driveEstimates }: BookingReminderOptions,
 ): ReminderContent | null {
   const arrival = getArrival(booking);
   if (!arrival) return null;
+  const needsLocation = driveEstimates === null && booking.reminderKinds.includes('leaveNow');
   return {
     firesAtMs: arrival.instantMs - ARRIVAL_NOTICE_MS,
     title: `One hour until ${arrival.isStart ? 'showtime' : 'you’re due'}`,
-    body: joinParts([booking.venueName, formatArrival(booking, formatter)]),
+    body: joinParts([
+      booking.venueName,
+      formatArrival(booking, formatter),
+      needsLocation && 'Location off, so no leave-now alert',
+    ]),
   };
 }
 
@@ -86,7 +91,7 @@ function buildLeaveNowContent(
   { nowMs, formatter, driveEstimates }: BookingReminderOptions,
 ): ReminderContent | null {
   const arrival = getArrival(booking);
-  const estimate = driveEstimates.get(booking.venueId);
+  const estimate = driveEstimates?.get(booking.venueId);
   if (!isInLeaveAlertRange(arrival, nowMs) || !estimate || isNearVenue(estimate)) return null;
   return {
     firesAtMs: calculateLeaveByMs(arrival, estimate),
@@ -121,9 +126,14 @@ const CONTENT_BUILDERS: Record<
   wrapUp: buildWrapUpContent,
 };
 
-/** Omits the kinds that need a time or a drive estimate that `booking` lacks. */
+/**
+ * Omits the kinds that need a time or a drive estimate that `booking` lacks. A leave-now alert that
+ * cannot be timed falls back to the arrival reminder.
+ */
 export function listBookingReminders(booking: RemindedBooking, options: BookingReminderOptions): Reminder[] {
-  return booking.reminderKinds.flatMap((kind) => {
+  const kinds = new Set(booking.reminderKinds);
+  if (kinds.has('leaveNow') && !buildLeaveNowContent(booking, options)) kinds.add('arrival');
+  return [...kinds].flatMap((kind) => {
     const content = CONTENT_BUILDERS[kind](booking, options);
     return content ? [{ kind, recordId: booking.id, ...content }] : [];
   });

@@ -74,8 +74,10 @@ export function saveCalendarSelection(
 }
 
 /** The calendar and fields that a new booking's form opens with. */
-export async function getDefaultCalendarChoice({ database }: ServiceContext): Promise<CalendarChoice> {
-  const calendar = (await database.runQuery(selectChosenCalendars)).find((chosen) => chosen.defaultFields);
+export async function getDefaultCalendarChoice({ database, ports }: ServiceContext): Promise<CalendarChoice> {
+  const hasAccess = (await ports.deviceCalendar.permission.getStatus()) === 'granted';
+  const calendars = hasAccess ? await database.runQuery(selectChosenCalendars) : [];
+  const calendar = calendars.find((chosen) => chosen.defaultFields);
   return {
     calendarId: calendar?.id ?? null,
     calendarFields: calendar?.defaultFields ?? DEFAULT_BOOKING_INPUT.calendarFields,

@@ -29,7 +29,7 @@ async function getReminderSchedule(context: ServiceContext): Promise<Reminder[]>
       ? await selectRemindedVenues(db, today, RECORD_LIMIT)
       : [],
     invoices: hasFeature(context, 'invoices') ? await loadInvoiceReminders(context, db) : [],
-    driveEstimates: usesEstimates ? await selectDriveEstimates(db, device.getNowMs()) : new Map(),
+    driveEstimates: usesEstimates ? await selectDriveEstimates(db, device.getNowMs()) : null,
   }));
   return deriveReminderSchedule(sources, {
     nowMs: device.getNowMs(),

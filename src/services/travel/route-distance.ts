@@ -1,22 +1,24 @@
-import { matchAll, matchUpcoming, matchVenue } from '@/db/booking-conditions';
+import { matchAll, matchNotCancelled, matchVenue } from '@/db/booking-conditions';
 import { selectBookingSummaries } from '@/db/bookings';
 import type { Db } from '@/db/database';
-import { type DriveEstimateRow, selectTrip, upsertTrip } from '@/db/travel';
+import { type DriveEstimateRow, matchEndingAfter, selectTrip, upsertTrip } from '@/db/travel';
+import { HOUR_MS } from '@/lib/calendar-date';
 import { isBetterTrip, METERS_PER_MILE } from '@/lib/travel/drive';
 
-/** Keeps `estimate` as the trip to its venue, unless it was taken on the way to the next gig there. */
+/** For this long after a gig, the user may be on the way home. */
+const RETURN_TRIP_MS = 12 * HOUR_MS;
+
+/** Keeps `estimate` as the trip to its venue, unless it may have been taken on the way to or from a gig there. */
 export async function writeTrip(db: Db, estimate: DriveEstimateRow) {
   const { id: venueId, estimatedAtMs } = estimate;
-  const [nextBooking] = await selectBookingSummaries(
+  const [booking] = await selectBookingSummaries(
     db,
-    matchAll(matchVenue(venueId), matchUpcoming(estimatedAtMs)),
-    {
-      page: { offset: 0, limit: 1 },
-    },
+    matchAll(matchVenue(venueId), matchNotCancelled(), matchEndingAfter(estimatedAtMs - RETURN_TRIP_MS)),
+    { page: { offset: 0, limit: 1 } },
   );
-  if (!nextBooking) return;
+  if (!booking || booking.endsAtMs <= estimatedAtMs) return;
 
-  const arrivesAtMs = nextBooking.arrivesAtMs ?? nextBooking.startsAtMs;
+  const arrivesAtMs = booking.arrivesAtMs ?? booking.startsAtMs;
   if (isBetterTrip(estimate, await selectTrip(db, venueId), arrivesAtMs)) await upsertTrip(db, estimate);
 }
 
