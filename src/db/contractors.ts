@@ -1,4 +1,4 @@
-import { between, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { DateRange } from '@/lib/calendar-date';
 import { type ContractorTotals, PROCESSOR_METHODS } from '@/lib/taxes/contractors';
@@ -6,7 +6,7 @@ import { type ContractorTotals, PROCESSOR_METHODS } from '@/lib/taxes/contractor
 import type { Db } from './database';
 import { personColumns } from './people';
 import { cuts } from './schema/bookings';
-import { cutPayments } from './schema/money';
+import { cutPayments, moneyEntries } from './schema/money';
 import { people } from './schema/people';
 
 /** By date paid, highest total first. Archived people are included. */
@@ -22,4 +22,17 @@ export function selectContractorTotals(db: Db, range: DateRange): Promise<Contra
     .groupBy(people.id)
     .having(ne(paidCents, 0))
     .orderBy(desc(paidCents), people.searchText);
+}
+
+export async function sumExpenseLaborCents(db: Db, range: DateRange): Promise<number> {
+  const [row] = await db
+    .select({ amountCents: sql<number | null>`sum(${moneyEntries.amountCents})` })
+    .from(moneyEntries)
+    .where(
+      and(
+        between(moneyEntries.date, range.startDate, range.endDate),
+        eq(moneyEntries.category, 'contractLabor'),
+      ),
+    );
+  return row?.amountCents ?? 0;
 }

@@ -1,4 +1,17 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  lt,
+  ne,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import type { Invoice, InvoiceDetail } from '@/lib/invoices/invoice';
 import type { Page } from '@/lib/page';
@@ -15,13 +28,13 @@ import { upsertRows } from './upsert';
 /** A condition on `invoices` joined with `bookings`. Undefined matches every invoice. */
 export type InvoiceCondition = SQL | undefined;
 
-const receivedCents = sql<number>`(select coalesce(sum(${bookingPayments.amountCents}), 0)
-  from ${bookingPayments} where ${bookingPayments.bookingId} = ${invoices.bookingId})`;
+function sumPayments(amountCents: SQLWrapper) {
+  return sql<number>`(select coalesce(sum(${amountCents}), 0) from ${bookingPayments}
+    where ${bookingPayments.bookingId} = ${invoices.bookingId})`;
+}
 
-const isMarkedPaid = sql`(${invoices.status} = 'paid' and (${invoices.paymentId} is null
-  or exists (select 1 from ${bookingPayments} where ${bookingPayments.id} = ${invoices.paymentId})))`.mapWith(
-  Boolean,
-);
+const receivedCents = sumPayments(bookingPayments.amountCents);
+const grossReceivedCents = sumPayments(sql`max(${bookingPayments.amountCents}, 0)`);
 
 const detailColumns = {
   ...omitSearchText(getTableColumns(invoices)),
@@ -33,8 +46,8 @@ const detailColumns = {
     venueName: venues.name,
   },
   receivedCents,
+  grossReceivedCents,
   entryCents: sql<number>`coalesce(${moneyEntries.amountCents}, 0)`,
-  isMarkedPaid,
 };
 
 export function matchInvoiceId(id: string): InvoiceCondition {
@@ -49,7 +62,7 @@ export function matchBookingInvoices(bookingId: string): InvoiceCondition {
 export function matchPossiblyUnpaid(): InvoiceCondition {
   return and(
     ne(invoices.status, 'void'),
-    not(isMarkedPaid),
+    or(ne(invoices.status, 'paid'), lt(grossReceivedCents, bookings.payCents)),
     matchNotCancelled(),
     sql`(${receivedCents} - ${invoices.uncreditedCents} < ${bookings.payCents} or ${invoices.extraLines} <> '[]')`,
   );

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import type { DateRange } from '@/lib/calendar-date';
+import type { TaxLineId } from '@/lib/taxes/schedule-c';
 import { parseYearParameter } from '@/lib/taxes/tax-year';
 import { getExportOverview } from '@/services/exports/export-overview';
 import { getContractorSummary } from '@/services/taxes/contractors';
 import { getMaskedTaxId } from '@/services/taxes/tax-ids';
-import { getTaxLineDetail, getTaxYear } from '@/services/taxes/tax-year';
-import { listUnsettledBookings } from '@/services/taxes/unsettled-bookings';
+import { getTaxLineDetail, getTaxYear, listUnsettledBookings } from '@/services/taxes/tax-year';
 
 import { usePagedQuery, useServiceQuery } from './queries';
 import { useToday } from './settings';
@@ -14,6 +14,10 @@ import { useToday } from './settings';
 /** The route's `year` parameter. The default is the current year. */
 export function useYearParameter(): number {
   return parseYearParameter(useLocalSearchParams<{ year?: string }>().year, useToday());
+}
+
+export function openTaxLine(year: number, lineId: TaxLineId) {
+  router.push({ pathname: '/taxes/line', params: { year, lineId } });
 }
 
 export function openTaxIdForm(personId: string) {

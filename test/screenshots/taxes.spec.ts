@@ -1,5 +1,8 @@
+import { test } from '@playwright/test';
+
 import { captureStates } from './capture';
-import { tapControls, typeText } from '../browser/preview';
+import { openPrintedDocument } from '../browser/documents';
+import { openPreview, tapControls, typeText } from '../browser/preview';
 
 captureStates([
   { name: 'tax-year', path: '/taxes/year', extraHeight: 900 },
@@ -31,6 +34,12 @@ captureStates([
   { name: 'contractors-tax-id-form', path: '/people/person-0', taps: ['Tax ID'] },
   { name: 'invoices', path: '/invoices' },
   { name: 'invoices-all', path: '/invoices', taps: ['All ·'] },
+  {
+    name: 'invoices-empty',
+    path: '/invoices',
+    dataSetName: 'fresh',
+    taps: ['Unlock with Business', 'Get Business'],
+  },
   { name: 'invoices-locked', path: '/invoices', dataSetName: 'fresh' },
   { name: 'invoices-extreme', path: '/invoices', dataSetName: 'extreme', extraHeight: 900 },
   { name: 'invoice-draft', path: '/invoices/invoice-draft', extraHeight: 300 },
@@ -52,3 +61,24 @@ captureStates([
   { name: 'invoice-form-deposit', path: '/invoices', taps: ['New invoice', 'Jun 11', 'A deposit'] },
   { name: 'invoice-sender-form', path: '/invoices/sender-form' },
 ]);
+
+const DOCUMENTS = [
+  { name: 'invoice', path: '/invoices/invoice-draft', taps: ['Send PDF'] },
+  { name: 'report', path: '/taxes/exports?year=2027', taps: ['PDF report'] },
+  {
+    name: '1099',
+    path: '/taxes/contractors?year=2026',
+    taps: ['Export 2026', 'Include tax IDs', 'Share PDF'],
+  },
+];
+
+for (const { name, path, taps } of DOCUMENTS) {
+  for (const dataSetName of ['sample', 'extreme'] as const) {
+    test(`pdf-${name}-${dataSetName}`, async ({ page }) => {
+      await openPreview(page, path, { dataSetName });
+      await tapControls(page, ...taps);
+      const documentPage = await openPrintedDocument(page);
+      await documentPage.pdf({ path: `screenshots/${name}-${dataSetName}.pdf`, preferCSSPageSize: true });
+    });
+  }
+}

@@ -7,12 +7,11 @@ import { useExportOverview } from '@/state/taxes';
 
 import { LoadFailure } from '../LoadFailure';
 import { LoadingState } from '../LoadingState';
-import { MileageRateNote } from '../money/MileageRateNote';
 import { RowGroup } from '../RowGroup';
 import { SectionHeader } from '../SectionHeader';
 import { StateMessage } from '../StateMessage';
 import { ExportRow } from './ExportRow';
-import { NetProfitCard } from '../taxes/year/NetProfitCard';
+import { NetProfitCard } from '../taxes/NetProfitCard';
 
 interface ExportChoicesProps {
   range: DateRange;
@@ -37,7 +36,7 @@ export function ExportChoices({ range }: ExportChoicesProps) {
   }
   return (
     <>
-      <NetProfitCard summary={query.data} />
+      <NetProfitCard label="Net profit, by date paid" summary={query.data} />
       <RowGroup>
         <ExportRow
           icon="file-text"
@@ -71,7 +70,6 @@ export function ExportChoices({ range }: ExportChoicesProps) {
           shareFile={(context) => shareCsvExport(context, 'mileage', range)}
         />
       </RowGroup>
-      <MileageRateNote entries={trips} />
     </>
   );
 }

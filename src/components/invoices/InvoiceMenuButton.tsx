@@ -1,4 +1,9 @@
-import { type InvoiceView, isAwaitingPayment, isInvoiceOpen } from '@/lib/invoices/invoice-state';
+import {
+  type InvoiceView,
+  isAwaitingPayment,
+  isInvoiceOpen,
+  isMarkedPaid,
+} from '@/lib/invoices/invoice-state';
 import type { ServiceContext } from '@/services/context';
 import { markInvoiceUnpaid, voidInvoice } from '@/services/invoices/invoice-status';
 import { deleteInvoice } from '@/services/invoices/save-invoice';
@@ -71,7 +76,7 @@ export function InvoiceMenuButton({ invoice }: InvoiceProps) {
         onSelect: () => openInvoiceForm(invoice.bookingId),
       },
       { label: 'Print', icon: 'printer', onSelect: startPrinting },
-      invoice.isMarkedPaid && {
+      isMarkedPaid(invoice) && {
         label: 'Mark unpaid',
         icon: 'rotate-ccw',
         color: 'date',

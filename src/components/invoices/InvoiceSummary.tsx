@@ -48,6 +48,16 @@ export function InvoiceSummary({ invoice }: InvoiceProps) {
           onPress={() => openInvoiceForm(bookingId)}
         />
       )}
+      {isAwaitingPayment(invoice) &&
+        invoice.openFeeCents === 0 &&
+        invoice.creditedCents < invoice.feeCents && (
+          <Notice
+            icon="info"
+            color="booked"
+            title="Only the extra lines are open"
+            message="The gig’s pay is in. If they paid these with it, mark the invoice paid."
+          />
+        )}
       {hasPayChanged && (
         <Notice
           title={`The gig now pays ${formatAmount(booking.payCents)}`}

@@ -18,14 +18,20 @@ import { showToast } from '@/state/toast';
 import { askPaymentDetails } from '../money/mark-paid';
 import { showConfirmation, showMenu } from '../overlays/prompts';
 
+/** An invoice cannot go out without the performer's name, so the form for it opens in its place. */
+function isSenderMissing({ settingsStore }: ServiceContext): boolean {
+  return settingsStore.getState().invoiceSender.name === '';
+}
+
 export async function markSentWithUndo(context: ServiceContext, { id }: InvoiceView) {
+  if (isSenderMissing(context)) return openSenderForm();
   await markInvoiceSent(context, id);
   showToast({ message: 'Marked sent', undoChange: () => markInvoiceUnsent(context, id) });
 }
 
 /** The share sheet does not report whether anything was sent, so the user confirms it. */
 export async function sendDraft(context: ServiceContext, invoice: InvoiceView) {
-  if (context.settingsStore.getState().invoiceSender.name === '') return openSenderForm();
+  if (isSenderMissing(context)) return openSenderForm();
   await shareInvoice(context, invoice);
   const isSent = await showConfirmation({
     icon: 'send',

@@ -6,6 +6,8 @@ import { joinParts } from '../text';
 import { buildCsv, type CsvColumns, formatCsvAmount } from './csv';
 import { buildNoteList, buildReportHeader, buildTable, DOCUMENT_CSS, type PrintColumn } from './print-table';
 
+const CONTRACTOR_CSS = '.short, .number { min-width: 80pt; }';
+
 export interface ContractorExport extends ContractorSummary {
   /** Empty unless the user chose to include the tax IDs. */
   taxIdsByPersonId: Map<string, string | null>;
@@ -64,11 +66,12 @@ export function buildContractorPage(
       buildAmountColumn('Card or app', (contractor) => contractor.processorCents),
       buildAmountColumn('Total paid', (contractor) => contractor.paidCents),
     ];
-    return contractors.length > 0 && [html`<h2>${heading}</h2>`, buildTable(columns, contractors)];
+    return contractors.length > 0 && buildTable(columns, contractors, heading);
   }
 
   const title = `1099 summary ${summary.year}`;
   const threshold = formatAmount(summary.threshold.amountCents);
+  const expenseLaborNote = `Not included: ${formatExactAmount(summary.expenseLaborCents)} of contract labor that was entered as expenses.`;
   const sections = [
     buildReportHeader({ ownerName, title, subtitle: 'Payments to bandmates, by date paid' }),
     buildSection(
@@ -81,8 +84,9 @@ export function buildContractorPage(
     ),
     buildNoteList([
       '“Directly” is cash, check, bank transfer and Zelle. Payments by card or payment app are reported by the processor.',
+      ...(summary.expenseLaborCents === 0 ? [] : [expenseLaborNote]),
       'This is a summary for a tax preparer, not an IRS form.',
     ]),
   ];
-  return buildPrintPage({ title, css: DOCUMENT_CSS, body: html`${sections}` });
+  return buildPrintPage({ title, css: DOCUMENT_CSS + CONTRACTOR_CSS, body: html`${sections}` });
 }

@@ -4,9 +4,9 @@ import { type Html, html } from '../html';
 export const DOCUMENT_CSS = `
   h1, h2, p { margin: 0; }
   h1 { font-size: 2.3em; line-height: 1.15; letter-spacing: -0.02em; }
-  h2 { font-size: 1.2em; margin: 1.8em 0 0.3em; }
+  h2 { font-size: 12.5pt; }
   table { width: 100%; border-collapse: collapse; }
-  th, td { padding: 0.35em 0 0.35em 1.2em; text-align: left; vertical-align: top; }
+  th, td { padding: 3pt 0 3pt 16pt; text-align: left; vertical-align: top; }
   th:first-child, td:first-child { padding-left: 0; }
   th { border-bottom: 1pt solid black; vertical-align: bottom; }
   td { border-bottom: 0.5pt solid lightgray; }
@@ -14,6 +14,8 @@ export const DOCUMENT_CSS = `
   td.text { overflow-wrap: anywhere; }
   .short, .number { width: 1%; white-space: nowrap; }
   .number { text-align: right; font-variant-numeric: tabular-nums; }
+  td.title { padding-top: 18pt; border: 0; }
+  thead { break-inside: avoid; break-after: avoid; }
   .total { break-before: avoid; }
   .total td { border-top: 1pt solid black; border-bottom: 0; font-weight: 700; }
   .note { font-size: 0.85em; }
@@ -29,7 +31,8 @@ export interface PrintColumn<Row> {
   total?: string;
 }
 
-export function buildTable<Row>(columns: PrintColumn<Row>[], rows: Row[]): Html {
+/** `title` is part of the table's header, which repeats on each page. */
+export function buildTable<Row>(columns: PrintColumn<Row>[], rows: Row[], title?: string): Html {
   function buildCells(getContent: (column: PrintColumn<Row>) => Html | string | undefined): Html[] {
     return columns.map((column) => html`<td class="${column.layout ?? 'text'}">${getContent(column)}</td>`);
   }
@@ -42,12 +45,16 @@ export function buildTable<Row>(columns: PrintColumn<Row>[], rows: Row[]): Html 
         ${buildCells((column) => column.getCell(row))}
       </tr>`,
   );
+  const titleRow = html`<tr>
+    <td class="title" colspan="${columns.length}"><h2>${title}</h2></td>
+  </tr>`;
   const hasTotals = columns.some((column) => column.total !== undefined);
   const totalRow = html`<tr class="total">
     ${buildCells((column) => column.total)}
   </tr>`;
   return html`<table>
     <thead>
+      ${title && titleRow}
       <tr>
         ${headerCells}
       </tr>

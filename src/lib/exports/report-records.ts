@@ -3,7 +3,7 @@ import { groupBy, sumAmountCents, sumBy } from '../collections';
 import { formatDate } from '../date-format';
 import { formatDistanceInput } from '../distance';
 import type { Formatter } from '../formatter';
-import { type Html, html } from '../html';
+import type { Html } from '../html';
 import { findMileageRate, type MileageRate } from '../mileage';
 import { PAYMENT_METHOD_LABELS } from '../payment';
 import { type EntryRecord, isTrip, LEDGER_TYPE_LABELS, type LedgerRecord } from '../taxes/ledger';
@@ -58,17 +58,20 @@ function buildAmountColumn(
   };
 }
 
-function buildRecordTable(records: LedgerRecord[], formatter: Formatter): Html {
-  const columns: PrintColumn<LedgerRecord>[] = [
+function listRecordColumns(records: LedgerRecord[], formatter: Formatter): PrintColumn<LedgerRecord>[] {
+  return [
     DATE_COLUMN,
     { header: 'Details', getCell: (record) => describeRecord(record, formatter) },
     buildAmountColumn('Amount', records, formatter),
   ];
-  return buildTable(columns, records);
 }
 
-function buildMileageTable(trips: EntryRecord[], mileageRates: MileageRate[], formatter: Formatter): Html {
-  const columns: PrintColumn<EntryRecord>[] = [
+function listTripColumns(
+  trips: EntryRecord[],
+  mileageRates: MileageRate[],
+  formatter: Formatter,
+): PrintColumn<EntryRecord>[] {
+  return [
     DATE_COLUMN,
     { header: 'Destination', getCell: (trip) => trip.entry.destination },
     { header: 'Purpose', getCell: (trip) => truncateNote(trip.entry.note) },
@@ -88,7 +91,6 @@ function buildMileageTable(trips: EntryRecord[], mileageRates: MileageRate[], fo
     },
     buildAmountColumn('Deduction', trips, formatter),
   ];
-  return buildTable(columns, trips);
 }
 
 /** One titled table for each item of each of `lines`. */
@@ -99,14 +101,12 @@ export function buildRecordSections(
 ): Html[] {
   const recordsByItem = groupBy(ledger, (record) => record.taxItem);
   return lines.flatMap((line) =>
-    line.itemTotals.flatMap(({ item }) => {
-      const records = recordsByItem.get(item) ?? [];
-      return [
-        html`<h2>${formatTaxLineNumber(line.id)} · ${TAX_ITEM_LABELS[item]}</h2>`,
-        item === 'mileage'
-          ? buildMileageTable(records.filter(isTrip), mileageRates, formatter)
-          : buildRecordTable(records, formatter),
-      ];
+    line.itemTotals.map(({ taxItem }) => {
+      const records = recordsByItem.get(taxItem) ?? [];
+      const title = joinParts([formatTaxLineNumber(line.id), TAX_ITEM_LABELS[taxItem]]);
+      if (taxItem !== 'mileage') return buildTable(listRecordColumns(records, formatter), records, title);
+      const trips = records.filter(isTrip);
+      return buildTable(listTripColumns(trips, mileageRates, formatter), trips, title);
     }),
   );
 }

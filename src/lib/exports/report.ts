@@ -9,7 +9,7 @@ import {
   listLineBreakdown,
   listLineNotes,
   listUsedLines,
-  summarizeLedger,
+  summarizeAmounts,
   type TaxLine,
   type TaxSummary,
 } from '../taxes/tax-summary';
@@ -20,11 +20,10 @@ import { buildRecordSections } from './report-records';
 
 const REPORT_CSS = `
   @page { @bottom-right { content: counter(page) " of " counter(pages); font: 8pt sans-serif; } }
-  .figures { display: flex; flex-wrap: wrap; gap: 0.8em 3.5em; margin-top: 1.4em; padding: 0.9em 1.2em; border: 1pt solid black; }
+  .figures { display: flex; flex-wrap: wrap; gap: 0.8em 3.5em; margin-top: 1.4em; padding: 0.9em 0; border: solid black; border-width: 1pt 0; }
   .figures strong { font-size: 1.6em; }
   .summary .short { min-width: 5em; }
   .records { break-before: page; }
-  .records h2:first-child { margin-top: 0; }
   .records table { font-size: 0.85em; }
   .records .short { min-width: 6.5em; }
 `;
@@ -57,7 +56,7 @@ function buildFigures(summary: TaxSummary, { formatExactAmount }: Formatter): Ht
 
 function buildLineDescription(line: TaxLine, { formatExactAmount }: Formatter): Html {
   const itemTexts = listLineBreakdown(line).map(
-    (total) => `${TAX_ITEM_LABELS[total.item]} ${formatExactAmount(total.amountCents)}`,
+    (total) => `${TAX_ITEM_LABELS[total.taxItem]} ${formatExactAmount(total.amountCents)}`,
   );
   return html`<p>${line.label}</p>
     <p class="note">${joinParts(itemTexts)}</p>`;
@@ -78,7 +77,7 @@ function buildSummaryTable(summary: TaxSummary, formatter: Formatter): Html {
       total: formatter.formatExactAmount(summary.netProfitCents),
     },
   ];
-  return buildTable(columns, [summary.receiptsLine, ...summary.expenseLines]);
+  return buildTable(columns, [summary.receiptsLine, ...summary.expenseLines], 'Schedule C summary');
 }
 
 /** What could make the figures wrong. */
@@ -98,7 +97,7 @@ function listWarnings({ ledger, mileageRates, unsettledCount }: Report): string[
 
 /** The Schedule C summary on the first page, then the records behind each line. */
 export function buildReportPage(report: Report, formatter: Formatter): string {
-  const summary = summarizeLedger(report.ledger);
+  const summary = summarizeAmounts(report.ledger);
   const lines = listUsedLines(summary);
   const title = `Income and expenses, ${formatPeriod(report.range)}`;
   const subtitle = `By date paid (cash basis) · Prepared ${formatDate(report.today, 'monthDayYear')}`;
@@ -109,10 +108,7 @@ export function buildReportPage(report: Report, formatter: Formatter): string {
   ];
   const body = html`
     ${buildReportHeader({ ownerName: report.ownerName, title, subtitle })} ${buildFigures(summary, formatter)}
-    <section class="summary">
-      <h2>Schedule C summary</h2>
-      ${buildSummaryTable(summary, formatter)} ${buildNoteList(notes)}
-    </section>
+    <section class="summary">${buildSummaryTable(summary, formatter)} ${buildNoteList(notes)}</section>
     ${lines.length > 0 && html`<section class="records">${buildRecordSections(lines, report, formatter)}</section>`}
   `;
   return buildPrintPage({ title, css: DOCUMENT_CSS + REPORT_CSS, body });

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { type CalendarDate, getEarlierDate, shiftDate } from '../calendar-date';
 import { createNameField, createTextField, dateField, positiveAmountField } from '../fields';
 import { formatAmountInput, parseAmountCents } from '../money';
 import type { Invoice } from './invoice';
 import { invoiceTextField } from './invoice-sender';
 
 const MAX_NUMBER_LENGTH = 30;
+const PAYMENT_TERM_DAYS = 14;
 
 export type InvoiceInput = Pick<
   Invoice,
@@ -22,6 +24,16 @@ export type InvoiceInput = Pick<
 >;
 
 export const INVOICE_SCOPE_LABELS = { pay: 'The whole pay', deposit: 'A deposit' };
+
+export type InvoiceScope = keyof typeof INVOICE_SCOPE_LABELS;
+
+/** The pay is invoiced on the day of the gig. A deposit is invoiced at once, and is due before the gig. */
+export function getDefaultInvoiceDates(scope: InvoiceScope, bookingDate: CalendarDate, today: CalendarDate) {
+  const reminderDate = scope === 'pay' && bookingDate > today ? bookingDate : today;
+  const termEndDate = shiftDate(reminderDate, PAYMENT_TERM_DAYS);
+  const isDueByGig = scope === 'deposit' && bookingDate >= today;
+  return { reminderDate, dueDate: isDueByGig ? getEarlierDate(termEndDate, bookingDate) : termEndDate };
+}
 
 const fieldsSchema = z.object({
   // Upper case, so that "inv-7" cannot reuse "INV-7".

@@ -32,11 +32,17 @@ function getFigures(invoice: InvoiceDetail): InvoiceFigures {
   return { feeCents, creditedCents: Math.min(availableCents, feeCents + sumAmountCents(invoice.extraLines)) };
 }
 
+/** The mark lapses when a payment that covered the fee is deleted or lowered. It outlasts a refund. */
+export function isMarkedPaid(invoice: InvoiceDetail): boolean {
+  const owedFeeCents = Math.min(getFigures(invoice).feeCents, invoice.booking.payCents);
+  return invoice.status === 'paid' && invoice.grossReceivedCents - invoice.uncreditedCents >= owedFeeCents;
+}
+
 /** `unpaidCents` is what the payments leave of the invoice, before a cancellation or write-off. */
 function getState(invoice: InvoiceDetail, unpaidCents: number, today: CalendarDate): InvoiceState {
   const { booking, snapshot, receivedCents } = invoice;
   if (invoice.status === 'void') return 'void';
-  if (invoice.isMarkedPaid) return 'paid';
+  if (isMarkedPaid(invoice)) return 'paid';
   if (snapshot && receivedCents >= booking.payCents && receivedCents < snapshot.feeCents) return 'writtenOff';
   if (snapshot && unpaidCents === 0) return 'paid';
   if (booking.status === 'cancelled') return 'cancelled';

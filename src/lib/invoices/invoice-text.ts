@@ -1,7 +1,7 @@
 import { type CalendarDate, countDaysBetween } from '../calendar-date';
 import { formatRelativeDate, formatShortDate } from '../date-format';
 import { formatCount } from '../text';
-import type { InvoiceView } from './invoice-state';
+import { type InvoiceView, isMarkedPaid } from './invoice-state';
 
 /** "6 days late", "Due Jun 25", "Send tomorrow", or the invoice's date. */
 export function describeInvoiceTiming(invoice: InvoiceView, today: CalendarDate): string {
@@ -18,7 +18,7 @@ export function describeInvoiceTiming(invoice: InvoiceView, today: CalendarDate)
 export function explainInvoiceState(invoice: InvoiceView, today: CalendarDate): string {
   switch (invoice.state) {
     case 'paid':
-      return invoice.isMarkedPaid ? 'The money is in your books.' : 'Covered by the payments on the gig.';
+      return isMarkedPaid(invoice) ? 'The money is in your books.' : 'Covered by the payments on the gig.';
     case 'writtenOff':
       return 'The gig’s pay was lowered to what you received.';
     case 'cancelled':

@@ -56,8 +56,8 @@ export interface InvoiceDetail extends Invoice {
   booking: Pick<BookingSummary, 'date' | 'title' | 'venueName' | 'status' | 'payCents'>;
   /** The sum of the booking's payments. */
   receivedCents: number;
+  /** The same sum without refunds. */
+  grossReceivedCents: number;
   /** The amount of the entry `entryId`, or 0 without one. */
   entryCents: number;
-  /** False again once the payment `paymentId` is deleted. */
-  isMarkedPaid: boolean;
 }

@@ -48,4 +48,6 @@ export interface ContractorSummary {
   threshold: ContractorThreshold;
   /** Highest total first. */
   contractors: Contractor[];
+  /** Expenses in the category contract labor. They name no person, so no contractor's total has them. */
+  expenseLaborCents: number;
 }

@@ -100,12 +100,21 @@ function buildCutRecord(payment: LedgerCutPayment, booking: LedgerBooking | unde
   };
 }
 
+/** An expense counts as its category. */
+export const TAX_ITEMS_BY_ENTRY_KIND = { tip: 'tips', income: 'otherIncome', mileage: 'mileage' } as const;
+
 function getEntryTaxItem(entry: MoneyEntry, mileageYears: number[]): TaxItem {
-  if (entry.kind === 'tip') return 'tips';
-  if (entry.kind === 'income') return 'otherIncome';
-  if (entry.kind === 'mileage') return 'mileage';
+  if (entry.kind !== 'expense') return TAX_ITEMS_BY_ENTRY_KIND[entry.kind];
   if (entry.category === 'fuel' && mileageYears.includes(getYear(entry.date))) return 'undeductedFuel';
   return entry.category ?? 'other';
+}
+
+export function classifyEntry(entry: MoneyEntry, mileageYears: number[], mileageRates: MileageRate[]) {
+  return {
+    taxItem: getEntryTaxItem(entry, mileageYears),
+    amountCents:
+      entry.kind === 'mileage' ? calculateMileageCents(entry, mileageRates) : getCountedCents(entry),
+  };
 }
 
 function compareByDate(first: LedgerRecord, second: LedgerRecord): number {
@@ -122,9 +131,7 @@ export function buildLedger(sources: LedgerSources, mileageRates: MileageRate[])
     id: entry.id,
     date: entry.date,
     type: entry.kind,
-    taxItem: getEntryTaxItem(entry, sources.mileageYears),
-    amountCents:
-      entry.kind === 'mileage' ? calculateMileageCents(entry, mileageRates) : getCountedCents(entry),
+    ...classifyEntry(entry, sources.mileageYears, mileageRates),
     name: entry.vendor,
     booking: bookingsById.get(entry.bookingId),
     entry,

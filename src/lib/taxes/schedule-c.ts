@@ -8,6 +8,7 @@ export const TAX_ITEM_LABELS = {
   mileage: 'Mileage',
   cutPayments: 'Bandmates',
   ...EXPENSE_CATEGORY_LABELS,
+  meals: 'Meals, in full',
   /** Fuel bought in a year that has mileage, whose rate already covers it. */
   undeductedFuel: 'Fuel, not deducted',
 };
@@ -22,7 +23,7 @@ export const TAX_LINES = [
   { id: '9', label: 'Car and truck' },
   { id: '10', label: 'Commissions and fees' },
   { id: '11', label: 'Contract labor' },
-  { id: '13', label: 'Gear (depreciation)' },
+  { id: '13', label: 'Gear' },
   { id: '15', label: 'Insurance' },
   { id: '17', label: 'Legal and professional' },
   { id: '18', label: 'Office expense' },

@@ -1,3 +1,4 @@
+import { selectUnsettledBookingIds } from '@/db/unsettled-bookings';
 import type { DateRange } from '@/lib/calendar-date';
 import { formatPeriod } from '@/lib/exports/period';
 import { buildReportPage } from '@/lib/exports/report';
@@ -7,17 +8,17 @@ import { assertFeature } from '../access';
 import { getToday, type ServiceContext } from '../context';
 import { getDocumentFormatter, getMileageRates } from '../settings';
 import { loadLedger } from '../taxes/ledger';
-import { loadUnsettledCount } from '../taxes/unsettled-bookings';
 
 export async function shareReport(context: ServiceContext, range: DateRange) {
   assertFeature(context, 'exports');
+  const nowMs = context.ports.device.getNowMs();
   const report = await context.database.runQuery(async (db) => ({
     range,
     today: getToday(context),
     ownerName: context.settingsStore.getState().invoiceSender.name,
     ledger: await loadLedger(context, db, range),
     mileageRates: getMileageRates(context),
-    unsettledCount: await loadUnsettledCount(context, db, range.endDate),
+    unsettledCount: (await selectUnsettledBookingIds(db, nowMs, range.endDate)).length,
   }));
   await context.ports.documents.sharePdf({
     fileName: buildFileName(`Showtally report ${formatPeriod(range)}`, 'pdf'),

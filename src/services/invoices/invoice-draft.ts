@@ -3,16 +3,14 @@ import type { Db } from '@/db/database';
 import { isInvoiceNumberUsed, matchBookingInvoices, selectLastInvoiceNumber } from '@/db/invoices';
 import { selectVenue } from '@/db/venues';
 import type { BookingDetail } from '@/lib/booking';
-import { type CalendarDate, shiftDate } from '@/lib/calendar-date';
+import type { CalendarDate } from '@/lib/calendar-date';
 import { sumAmountCents, sumBy } from '@/lib/collections';
-import type { InvoiceInput } from '@/lib/invoices/invoice-form';
+import { getDefaultInvoiceDates, type InvoiceInput } from '@/lib/invoices/invoice-form';
 import { FIRST_INVOICE_NUMBER, incrementInvoiceNumber } from '@/lib/invoices/invoice-number';
 import { type InvoiceView, isInvoiceOpen } from '@/lib/invoices/invoice-state';
 
 import { getToday, type ServiceContext } from '../context';
 import { loadInvoiceViews } from './invoice-views';
-
-const DEFAULT_PAYMENT_TERM_DAYS = 14;
 
 /** What the invoice form of one booking starts from. */
 export interface InvoiceDraft {
@@ -49,16 +47,15 @@ async function loadNewInput(
 ): Promise<InvoiceInput> {
   const billedVenue = booking.clientName ? null : await selectVenue(db, booking.venueId);
   const voidedInvoice = previousInvoice?.state === 'void' ? previousInvoice : undefined;
-  const sendDate = booking.date > today ? booking.date : today;
+  const depositCents = voidedInvoice?.depositCents ?? null;
   return {
     number: await loadNextNumber(db),
     issueDate: today,
-    dueDate: shiftDate(sendDate, DEFAULT_PAYMENT_TERM_DAYS),
-    reminderDate: sendDate,
+    ...getDefaultInvoiceDates(depositCents === null ? 'pay' : 'deposit', booking.date, today),
     billToName: previousInvoice?.billToName ?? billedVenue?.name ?? booking.clientName,
     billToAddress: previousInvoice?.billToAddress ?? billedVenue?.address ?? '',
     description: previousInvoice?.description ?? (booking.title || 'Live performance'),
-    depositCents: voidedInvoice?.depositCents ?? null,
+    depositCents,
     extraLines: voidedInvoice?.extraLines ?? [],
     note: voidedInvoice?.note ?? '',
   };

@@ -1,4 +1,4 @@
-import { selectContractorTotals } from '@/db/contractors';
+import { selectContractorTotals, sumExpenseLaborCents } from '@/db/contractors';
 import { getYearRange } from '@/lib/calendar-date';
 import { type ContractorSummary, getContractorThreshold } from '@/lib/taxes/contractors';
 
@@ -16,7 +16,11 @@ export async function getContractorSummary(
     year,
     context.settingsStore.getState().contractorThresholdCentsByYear,
   );
-  const rows = await context.database.runQuery((db) => selectContractorTotals(db, getYearRange(year)));
+  const range = getYearRange(year);
+  const { rows, expenseLaborCents } = await context.database.runQuery(async (db) => ({
+    rows: await selectContractorTotals(db, range),
+    expenseLaborCents: await sumExpenseLaborCents(db, range),
+  }));
   const contractors = await Promise.all(
     rows.map(async (totals) => ({
       ...totals,
@@ -24,7 +28,7 @@ export async function getContractorSummary(
       maskedTaxId: await getMaskedTaxId(context, totals.id),
     })),
   );
-  return { year, threshold, contractors };
+  return { year, threshold, contractors, expenseLaborCents };
 }
 
 export async function saveContractorThreshold(context: ServiceContext, year: number, amountCents: number) {

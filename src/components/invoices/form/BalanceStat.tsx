@@ -18,7 +18,7 @@ export function BalanceStat({ control, draft: { booking, creditCents } }: Invoic
   const extrasCents = sumBy(extraLines, (line) => parseAmountCents(line.amountCents) ?? 0);
   return (
     <Stat
-      label="Balance due"
+      label="Due"
       value={formatAmount(Math.max(0, feeCents + extrasCents - creditCents))}
       color="income"
     />

@@ -1,21 +1,27 @@
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useController, useFieldArray } from 'react-hook-form';
 
-import { INVOICE_SCOPE_LABELS } from '@/lib/invoices/invoice-form';
+import { INVOICE_SCOPE_LABELS, type InvoiceScope } from '@/lib/invoices/invoice-form';
 import { joinParts } from '@/lib/text';
 import { useFormatter } from '@/state/settings';
 
 import { ExtraLineFields } from './ExtraLineFields';
 import type { InvoiceFormPartProps } from './invoice-form-props';
 import { AmountField } from '../../forms/AmountField';
-import { SegmentedField } from '../../forms/SegmentedField';
+import { FieldFrame } from '../../forms/FieldFrame';
 import { TextField } from '../../forms/TextField';
 import { listOptions } from '../../options';
+import { SegmentedControl } from '../../SegmentedControl';
 import { SuggestionRow } from '../../SuggestionRow';
 
-export function ChargeFields({ control, draft: { booking, creditCents } }: InvoiceFormPartProps) {
+interface ChargeFieldsProps extends InvoiceFormPartProps {
+  onScopeChange: (scope: InvoiceScope) => void;
+}
+
+export function ChargeFields({ control, draft: { booking, creditCents }, onScopeChange }: ChargeFieldsProps) {
   const { formatAmount } = useFormatter();
   const { fields: extraLines, append, remove } = useFieldArray({ control, name: 'extraLines' });
-  const isDeposit = useWatch({ control, name: 'scope' }) === 'deposit';
+  const { field: scopeField, fieldState: scopeState } = useController({ control, name: 'scope' });
+  const isDeposit = scopeField.value === 'deposit';
   const payHint = joinParts(
     [
       `The gig pays ${formatAmount(booking.payCents)}.`,
@@ -26,13 +32,14 @@ export function ChargeFields({ control, draft: { booking, creditCents } }: Invoi
 
   return (
     <>
-      <SegmentedField
-        control={control}
-        name="scope"
-        label="Bill for"
-        options={listOptions(INVOICE_SCOPE_LABELS)}
-        hint={payHint}
-      />
+      <FieldFrame label="Bill for" hint={payHint} errorMessage={scopeState.error?.message}>
+        <SegmentedControl
+          label="Bill for"
+          options={listOptions(INVOICE_SCOPE_LABELS)}
+          value={scopeField.value}
+          onChange={onScopeChange}
+        />
+      </FieldFrame>
       {isDeposit && <AmountField control={control} name="depositCents" label="Deposit" />}
       <TextField control={control} name="description" label="Description" />
       {extraLines.map((line, index) => (

@@ -2,7 +2,12 @@ import { router } from 'expo-router';
 
 import { getBookingName } from '@/lib/booking';
 import { formatWeekdayDate } from '@/lib/date-format';
-import { createInvoiceFormSchema, getInvoiceFormValues } from '@/lib/invoices/invoice-form';
+import {
+  createInvoiceFormSchema,
+  getDefaultInvoiceDates,
+  getInvoiceFormValues,
+  type InvoiceScope,
+} from '@/lib/invoices/invoice-form';
 import type { InvoiceDraft } from '@/services/invoices/invoice-draft';
 import { saveInvoice } from '@/services/invoices/save-invoice';
 import { useToday } from '@/state/settings';
@@ -33,6 +38,17 @@ export function InvoiceForm({ draft }: InvoiceFormProps) {
     onSaved: (id) => (isNew ? router.replace({ pathname: '/invoices/[id]', params: { id } }) : goBack()),
   });
   const { control } = form;
+  const today = useToday();
+
+  /** A date that still has its default follows the scope. */
+  function changeScope(scope: InvoiceScope) {
+    const previousDates = getDefaultInvoiceDates(form.getValues('scope'), booking.date, today);
+    const nextDates = getDefaultInvoiceDates(scope, booking.date, today);
+    for (const name of ['dueDate', 'reminderDate'] as const) {
+      if (form.getValues(name) === previousDates[name]) form.setValue(name, nextDates[name]);
+    }
+    form.setValue('scope', scope, { shouldDirty: true, shouldValidate: true });
+  }
 
   return (
     <FormScreen
@@ -41,15 +57,15 @@ export function InvoiceForm({ draft }: InvoiceFormProps) {
       submitLabel="Save draft"
       summary={<BalanceStat control={control} draft={draft} />}
     >
-      <RecordTitle title={getBookingName(booking)} subtitle={formatWeekdayDate(booking.date, useToday())} />
+      <RecordTitle title={getBookingName(booking)} subtitle={formatWeekdayDate(booking.date, today)} />
       {booking.status === 'cancelled' && (
-        <Notice title="This gig is cancelled" message="Put it back on to invoice it." />
+        <Notice title="This gig is cancelled" message="Un-cancel it to invoice it." />
       )}
       <SenderRow />
       <TextField control={control} name="billToName" label="Bill to" content="name" hasNextField />
       <TextField control={control} name="billToAddress" label="Their address or e-mail" content="notes" />
       <SectionHeader title="Charges" />
-      <ChargeFields control={control} draft={draft} />
+      <ChargeFields control={control} draft={draft} onScopeChange={changeScope} />
       <SectionHeader title="Details" />
       <InvoiceDateFields control={control} />
       <TextField

@@ -4,6 +4,7 @@ import { shareContractorExport } from '@/services/exports/contractor-export';
 import { useAction } from '@/state/actions';
 import { useContractorSummary } from '@/state/taxes';
 
+import { ExpenseLaborNotice } from './ExpenseLaborNotice';
 import { Button } from '../../Button';
 import { SHARE_FAILURE_MESSAGE } from '../../exports/share-failure';
 import { showPrompt } from '../../overlays/prompts';
@@ -49,6 +50,7 @@ export function ContractorReport({ year }: ContractorReportProps) {
             {summary && contractors.length > 0 && <ContractorOverview summary={summary} />}
           </>
         }
+        footer={summary && <ExpenseLaborNotice summary={summary} />}
         renderItem={(contractor) => <ContractorRow contractor={contractor} />}
         emptyState={
           <StateMessage

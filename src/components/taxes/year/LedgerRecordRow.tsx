@@ -77,7 +77,7 @@ export function LedgerRecordRow({ record }: LedgerRecordRowProps) {
     <ListRow
       {...rowProps}
       subtitle={subtitle}
-      value={formatter.formatAmount(record.amountCents)}
+      value={formatter.formatExactAmount(record.amountCents)}
       valueColor={isUndeducted ? 'textSecondary' : 'textPrimary'}
     />
   );

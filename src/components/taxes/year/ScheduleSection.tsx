@@ -4,8 +4,6 @@ import { listUsedLines } from '@/lib/taxes/tax-summary';
 import type { TaxYear } from '@/services/taxes/tax-year';
 
 import { TaxLineRow } from './TaxLineRow';
-import { Column } from '../../Flex';
-import { MileageRateNote } from '../../money/MileageRateNote';
 import { RowGroup } from '../../RowGroup';
 import { SectionHeader } from '../../SectionHeader';
 import { StateMessage } from '../../StateMessage';
@@ -35,12 +33,7 @@ export function ScheduleSection({ taxYear }: ScheduleSectionProps) {
       <SectionHeader title="Schedule C" caption="Tap a line for its records" />
       <RowGroup>
         {listUsedLines(taxYear).map((line) => (
-          <Column key={line.id}>
-            <TaxLineRow line={line} taxYear={taxYear} />
-            {line.itemTotals.some((total) => total.item === 'mileage') && (
-              <MileageRateNote entries={taxYear.trips} />
-            )}
-          </Column>
+          <TaxLineRow key={line.id} line={line} taxYear={taxYear} />
         ))}
       </RowGroup>
       <Text variant="caption">A summary for your US tax preparer. Showtally doesn’t work out any tax.</Text>

@@ -16,16 +16,16 @@ interface TaxLineCardProps {
 }
 
 export function TaxLineCard({ line, year }: TaxLineCardProps) {
-  const { formatAmount } = useFormatter();
+  const { formatExactAmount } = useFormatter();
   return (
     <Card>
       <Figure label={`${year} · ${formatTaxLineNumber(line.id)}`} amountCents={line.amountCents} />
-      {listLineBreakdown(line).map(({ item, amountCents }) => (
+      {listLineBreakdown(line).map(({ taxItem, amountCents }) => (
         <AmountLine
-          key={item}
-          label={TAX_ITEM_LABELS[item]}
-          amount={formatAmount(amountCents)}
-          color={item === 'undeductedFuel' ? 'textSecondary' : 'textPrimary'}
+          key={taxItem}
+          label={TAX_ITEM_LABELS[taxItem]}
+          amount={formatExactAmount(amountCents)}
+          color={taxItem === 'undeductedFuel' ? 'textSecondary' : 'textPrimary'}
         />
       ))}
       {listLineNotes(line).map((note) => (

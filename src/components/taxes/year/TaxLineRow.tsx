@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { RECEIPTS_LINE_ID, type TaxItem } from '@/lib/taxes/schedule-c';
@@ -6,6 +5,7 @@ import type { TaxLine } from '@/lib/taxes/tax-summary';
 import { formatCount, joinParts } from '@/lib/text';
 import type { TaxYear } from '@/services/taxes/tax-year';
 import { useFormatter } from '@/state/settings';
+import { openTaxLine } from '@/state/taxes';
 import { getTint } from '@/theme';
 
 import { ListRow } from '../../ListRow';
@@ -19,7 +19,7 @@ interface TaxLineRowProps {
 }
 
 export function TaxLineRow({ line, taxYear: { year, distanceMiles } }: TaxLineRowProps) {
-  const { formatAmount, formatDistance } = useFormatter();
+  const { formatExactAmount, formatDistance } = useFormatter();
   const color = line.id === RECEIPTS_LINE_ID ? 'income' : 'expense';
   const remarks: Partial<Record<TaxItem, string>> = { mileage: formatDistance(distanceMiles), meals: '50%' };
 
@@ -35,11 +35,11 @@ export function TaxLineRow({ line, taxYear: { year, distanceMiles } }: TaxLineRo
       title={line.label}
       subtitle={joinParts([
         formatCount(line.recordCount, 'record'),
-        ...line.itemTotals.map(({ item }) => remarks[item]),
+        ...line.itemTotals.map(({ taxItem }) => remarks[taxItem]),
       ])}
-      value={formatAmount(line.amountCents)}
+      value={formatExactAmount(line.amountCents)}
       valueColor={color}
-      onPress={() => router.push({ pathname: '/taxes/line', params: { year, lineId: line.id } })}
+      onPress={() => openTaxLine(year, line.id)}
     />
   );
 }

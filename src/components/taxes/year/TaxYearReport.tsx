@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 
 import { useTaxYear } from '@/state/taxes';
 
+import { ScheduleSection } from './ScheduleSection';
+import { UnsettledSection } from './UnsettledSection';
 import { Button } from '../../Button';
 import { QueryContent } from '../../QueryContent';
 import { Screen } from '../../screen/Screen';
 import { ScreenHeader } from '../../screen/ScreenHeader';
 import { ScrollBody } from '../../screen/ScrollBody';
+import { NetProfitCard } from '../NetProfitCard';
 import { TaxYearStepper } from '../TaxYearStepper';
-import { NetProfitCard } from './NetProfitCard';
-import { ScheduleSection } from './ScheduleSection';
-import { UnsettledSection } from './UnsettledSection';
 
 interface TaxYearReportProps {
   year: number;
@@ -34,7 +34,7 @@ export function TaxYearReport({ year }: TaxYearReportProps) {
         <QueryContent query={query}>
           {(taxYear) => (
             <>
-              {taxYear.recordCount > 0 && <NetProfitCard summary={taxYear} />}
+              {taxYear.recordCount > 0 && <NetProfitCard label="Net profit" summary={taxYear} />}
               {taxYear.unsettledCount > 0 && <UnsettledSection taxYear={taxYear} />}
               <ScheduleSection taxYear={taxYear} />
             </>

@@ -4,7 +4,7 @@ import { formatShortDate } from '@/lib/date-format';
 import { joinParts } from '@/lib/text';
 import { useAction } from '@/state/actions';
 import { openBooking } from '@/state/bookings';
-import { useFormatter, useToday } from '@/state/settings';
+import { useFormatter, useMileageRates, useToday } from '@/state/settings';
 
 import { Button } from '../../Button';
 import { ListRow } from '../../ListRow';
@@ -20,7 +20,7 @@ export function UnsettledBookingRow({ booking }: UnsettledBookingRowProps) {
   const today = useToday();
   const name = getBookingName(booking);
   const { id, date } = booking;
-  const { balanceCents, owedToBandCents } = calculateBookingTotals(booking, []);
+  const { balanceCents, owedToBandCents } = calculateBookingTotals(booking, useMileageRates());
 
   const [markBalancePaid] = useAction((context) =>
     promptBookingPaid(context, id, { title: `${formatAmount(balanceCents)} from ${name}`, date }),
@@ -30,18 +30,17 @@ export function UnsettledBookingRow({ booking }: UnsettledBookingRowProps) {
     return promptCutsPaid(context, cutIds, { title: `${formatAmount(owedToBandCents)} to the band`, date });
   });
   const debts = [
-    { amountCents: balanceCents, label: 'owed to you', color: 'income', markPaid: markBalancePaid },
-    { amountCents: owedToBandCents, label: 'owed to the band', color: 'person', markPaid: markCutsPaid },
+    { amountCents: balanceCents, label: 'owed to you', markPaid: markBalancePaid },
+    { amountCents: owedToBandCents, label: 'owed to the band', markPaid: markCutsPaid },
   ] as const;
 
   return debts
     .filter((debt) => debt.amountCents > 0)
-    .map(({ amountCents, label, color, markPaid }) => (
+    .map(({ amountCents, label, markPaid }) => (
       <ListRow
         key={label}
-        title={name}
-        subtitle={joinParts([formatShortDate(date, today), `${formatAmount(amountCents)} ${label}`])}
-        subtitleColor={color}
+        title={`${formatAmount(amountCents)} ${label}`}
+        subtitle={joinParts([formatShortDate(date, today), name])}
         onPress={() => openBooking(id)}
         trailing={
           <Button
