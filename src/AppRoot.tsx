@@ -4,10 +4,10 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppProviders } from '@/components/startup/AppProviders';
 import type { Ports } from '@/ports';
 
+import { routes } from './routes';
+
 // The root layout, or a failure screen, hides the splash screen.
 void preventAutoHideAsync();
-
-const routes = require.context('./app');
 
 interface AppRootProps {
   ports: Ports;

@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { type ColorName, sizes, spacing } from '@/theme';
 
-import { Row } from './Flex';
+import { Column, Row } from './Flex';
 import { Icon } from './Icon';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,14 +20,17 @@ interface AmountLineProps {
 /** One line of the breakdown under a `Figure`. */
 export function AmountLine({ label, amount, color, onPress }: AmountLineProps) {
   const content = (
-    <>
-      <Text color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
-      <Text variant="bodyStrong" color={color}>
-        {amount}
-      </Text>
-    </>
+    <Column isFlexible>
+      <SplitRow
+        end={
+          <Text variant="bodyStrong" color={color}>
+            {amount}
+          </Text>
+        }
+      >
+        <Text color="textSecondary">{label}</Text>
+      </SplitRow>
+    </Column>
   );
   if (!onPress) {
     return (
@@ -44,6 +48,5 @@ export function AmountLine({ label, amount, color, onPress }: AmountLineProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1, paddingRight: spacing.md },
   pressable: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
 });

@@ -1,11 +1,17 @@
+import { StyleSheet } from 'react-native';
+
 import { useFormatter } from '@/state/settings';
+import type { TextVariant } from '@/theme';
 
 import { Column } from './Flex';
 import { GradientText } from './GradientText';
 import { Text } from './Text';
 
-/** Longer amounts take the next smaller size, to fit a 320-point screen. */
-const MAX_FULL_SIZE_LENGTH = 10;
+/** Longer amounts take a smaller size, to fit a 320-point screen. */
+function getVariant(amount: string): TextVariant {
+  if (amount.length <= 9) return 'figure';
+  return amount.length <= 11 ? 'title' : 'subtitle';
+}
 
 interface FigureProps {
   label: string;
@@ -16,11 +22,13 @@ interface FigureProps {
 export function Figure({ label, amountCents }: FigureProps) {
   const amount = useFormatter().formatAmount(amountCents);
   return (
-    <Column accessible role="group" aria-label={`${label} ${amount}`}>
+    <Column accessible role="group" aria-label={`${label} ${amount}`} style={styles.figure}>
       <Text variant="label">{label}</Text>
-      <GradientText variant={amount.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'figure'}>
-        {amount}
-      </GradientText>
+      <GradientText variant={getVariant(amount)}>{amount}</GradientText>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { maxWidth: '100%' },
+});

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type ColorName, spacing } from '@/theme';
 
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The narrowest that the icon and text get, at the default text size, before `trailing` moves below them. */
+const MIN_CONTENT_WIDTH = 140;
 
 export interface ListRowProps {
   title: string;
@@ -41,45 +45,52 @@ export function ListRow(props: ListRowProps) {
     onPress,
     hasChevron = onPress && !trailing && !value,
   } = props;
+  const { fontScale } = useWindowDimensions();
+  const contentStyle = [styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }];
+  const valueText = value ? (
+    <Text variant="cardTitle" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
       <Column isFlexible>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color={subtitleColor} numberOfLines={4}>
-            {subtitle}
+        <SplitRow end={valueText}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color={subtitleColor} numberOfLines={4}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </SplitRow>
       </Column>
-      {value ? (
-        <Text variant="cardTitle" color={valueColor}>
-          {value}
-        </Text>
-      ) : null}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" size={18} />}
     </>
   );
 
   return (
-    <Row gap="sm">
+    <Row isWrapping justify="flex-end" style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { columnGap: spacing.sm },
+  trailing: { paddingVertical: spacing.xs },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
