@@ -15,10 +15,14 @@ Showtally
 const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/index.ts'], {
   stdio: ['ignore', 'inherit', 'inherit'],
 });
-const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', 'dev', ...expoArguments], {
-  stdio: 'inherit',
-  env: { ...process.env, EXPO_PUBLIC_DATA_SET: dataSetName, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
-});
+const expo = spawn(
+  process.execPath,
+  [require.resolve('expo/bin/cli'), 'start', 'dev', '--dev-client', ...expoArguments],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_PUBLIC_DATA_SET: dataSetName, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+  },
+);
 
 process.on('SIGTERM', () => expo.kill());
 expo.on('exit', (exitCode) => {

@@ -3,8 +3,9 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 /** "2027-03-01". It has no time zone, and string order is date order. */
 export type CalendarDate = string;
@@ -35,11 +36,11 @@ export function toCalendarDate(localDate: Date): CalendarDate {
 }
 
 export function getDateInTimeZone(instantMs: number, timeZone: string): CalendarDate {
-  return formatInTimeZone(instantMs, timeZone, 'yyyy-MM-dd');
+  return toCalendarDate(toZonedTime(instantMs, timeZone));
 }
 
 export function getTimeInTimeZone(instantMs: number, timeZone: string): WallTime {
-  return formatInTimeZone(instantMs, timeZone, 'HH:mm');
+  return lightFormat(toZonedTime(instantMs, timeZone), 'HH:mm');
 }
 
 export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {

@@ -1,5 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-
 import type { BookingInstants, BookingTimes } from './booking-times';
 import { getTimeInTimeZone, type WallTime } from './calendar-date';
 import { convertFromMiles, type DeviceLocale } from './locale';
@@ -71,7 +69,9 @@ export function createFormatter(options: FormatOptions) {
     if (timeZone === options.deviceTimeZone) return '';
     const isSameTime =
       getTimeInTimeZone(instantMs, timeZone) === getTimeInTimeZone(instantMs, options.deviceTimeZone);
-    return isSameTime ? '' : formatInTimeZone(instantMs, timeZone, 'zzz');
+    if (isSameTime) return '';
+    const dateAndZone = new Date(instantMs).toLocaleDateString('en-US', { timeZone, timeZoneName: 'short' });
+    return dateAndZone.replace(/^.*\s/, '');
   }
 
   /** Venue time, with the zone's abbreviation when the phone is elsewhere. "" for a booking without times. */

@@ -1,8 +1,9 @@
 import { captureStates } from './capture';
 import { tapControls, typeText } from '../browser/preview';
+import { answerTravelRequests } from '../browser/travel-stand-ins';
 
 captureStates([
-  { name: 'home', path: '/' },
+  { name: 'home', path: '/', beforeOpen: answerTravelRequests },
   { name: 'home-first-run', path: '/', dataSetName: 'fresh' },
   { name: 'home-private', path: '/', taps: ['Hide amounts'], extraHeight: 500 },
   { name: 'home-extreme', path: '/', dataSetName: 'extreme', extraHeight: 900 },
@@ -10,7 +11,7 @@ captureStates([
   { name: 'calendar', path: '/calendar' },
   { name: 'calendar-empty', path: '/calendar', dataSetName: 'fresh' },
   { name: 'calendar-extreme', path: '/calendar', dataSetName: 'extreme' },
-  { name: 'gig', path: '/bookings/booking-tonight' },
+  { name: 'gig', path: '/bookings/booking-tonight', beforeOpen: answerTravelRequests },
   { name: 'gig-whole', path: '/bookings/booking-wedding', extraHeight: 900 },
   { name: 'gig-extreme', path: '/bookings/booking-tonight', dataSetName: 'extreme', extraHeight: 900 },
   { name: 'gig-menu', path: '/bookings/booking-tonight', taps: [/^More$/] },

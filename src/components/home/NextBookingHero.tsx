@@ -8,6 +8,7 @@ import { useFormatter, useToday } from '@/state/settings';
 import { getLineupLabel } from '../bookings/LineupBadge';
 import { Column, Row } from '../Flex';
 import { HeroCard } from '../HeroCard';
+import { ReminderAccessOffer } from '../reminders/ReminderAccessOffer';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { HeroLeaveBy } from '../travel/HeroLeaveBy';
@@ -42,6 +43,7 @@ export function NextBookingHero({ booking }: NextBookingHeroProps) {
         </Column>
       </Touchable>
       <HeroLeaveBy booking={booking} />
+      <ReminderAccessOffer booking={booking} />
     </HeroCard>
   );
 }

@@ -23,6 +23,7 @@ import { dateField } from '@/lib/fields';
 import { formatAmountInput } from '@/lib/money';
 import type { Venue } from '@/lib/venue';
 
+import { getDefaultCalendarChoice } from '../calendar-export/chosen-calendars';
 import { getToday, type ServiceContext } from '../context';
 
 /** The latest booking up to today, else the earliest one after it. */
@@ -84,7 +85,8 @@ export async function getBookingDraft(
     return values && { values, venueDefaults: null };
   }
 
-  const values = { ...EMPTY_BOOKING_FORM, date: dateField.catch('').parse(source.date) };
+  const calendarChoice = await getDefaultCalendarChoice(context);
+  const values = { ...EMPTY_BOOKING_FORM, ...calendarChoice, date: dateField.catch('').parse(source.date) };
   const venue = venueId ? await context.database.runQuery((db) => selectVenue(db, venueId)) : null;
   if (!venue) return { values, venueDefaults: null };
 

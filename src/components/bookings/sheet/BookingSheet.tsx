@@ -20,6 +20,7 @@ import { Column, Row } from '../../Flex';
 import { InvoiceTile } from '../../invoices/InvoiceTile';
 import { NotesCard } from '../../NotesCard';
 import { ToastHost } from '../../overlays/ToastHost';
+import { ReminderAccessOffer } from '../../reminders/ReminderAccessOffer';
 import { goBack } from '../../screen/navigation';
 import { ScreenFooter } from '../../screen/ScreenFooter';
 import { BookingSetlistCard } from '../../setlists/BookingSetlistCard';
@@ -34,6 +35,7 @@ export function BookingSheet({ booking }: BookingProps) {
   return (
     <Column isFlexible onAccessibilityEscape={goBack}>
       <BookingHeader booking={booking} />
+      <ReminderAccessOffer booking={booking} />
       <Column isFlexible>
         <BottomSheetScrollView>
           <Column gap="md" style={styles.body}>

@@ -7,6 +7,7 @@ import type { WrapUpFieldsProps } from './wrap-up-props';
 import { ListRow } from '../../ListRow';
 import { LockedRow } from '../../LockedRow';
 import { showMenu } from '../../overlays/prompts';
+import { NotificationNotice } from '../../reminders/NotificationNotice';
 import { RowGroup } from '../../RowGroup';
 
 const TITLE = 'Ask for the next date';
@@ -25,14 +26,17 @@ export function FollowUpRow({ form: { control } }: Pick<WrapUpFieldsProps, 'form
   }
 
   return (
-    <RowGroup>
-      <ListRow
-        icon="bell"
-        iconColor="date"
-        title={TITLE}
-        subtitle={field.value ? `Remind me in ${field.value} days` : 'No reminder'}
-        onPress={chooseDays}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <ListRow
+          icon="bell"
+          iconColor="date"
+          title={TITLE}
+          subtitle={field.value ? `Remind me in ${field.value} days` : 'No reminder'}
+          onPress={chooseDays}
+        />
+      </RowGroup>
+      {field.value !== '' && <NotificationNotice />}
+    </>
   );
 }
