@@ -1,0 +1,5 @@
+export interface TileAddress {
+  zoom: number;
+  x: number;
+  y: number;
+}
