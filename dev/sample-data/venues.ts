@@ -3,7 +3,7 @@ import { upsertOutreachLogs } from '@/db/outreach-logs';
 import { upsertVenues } from '@/db/venues';
 import { shiftDate } from '@/lib/calendar-date';
 import { OUTREACH_METHODS } from '@/lib/outreach';
-import { buildVenue, type Venue, type VenueStatus } from '@/lib/venue';
+import { buildVenue, UNKNOWN_LOCATION, type Venue, type VenueStatus } from '@/lib/venue';
 
 import type { Generation } from './generation';
 import { getPersonDetails, getVenueName, TOWNS } from './names';
@@ -37,13 +37,17 @@ const STATUS_CYCLE: VenueStatus[] = [
 
 /** Its follow-up is due today. */
 export const FOLLOW_UP_VENUE_ID = 'venue-1';
+const UNPINNED_VENUE_ID = 'venue-19';
 
 function buildSampleVenue(
   { random, today, adjustName, adjustAmountCents }: Generation,
   index: number,
 ): Venue {
   const id = `venue-${index}`;
-  const town = getCyclicItem(TOWNS, index);
+  // Every second round of venues is spread across the first town, where the performer lives.
+  const isNearHome = Math.floor(index / TOWNS.length) % 2 === 1;
+  const town = getCyclicItem(TOWNS, isNearHome ? 0 : index);
+  const spreadDegrees = isNearHome ? 0.2 : 1 / 60;
   const status = id === FOLLOW_UP_VENUE_ID ? 'contacted' : getCyclicItem(STATUS_CYCLE, index);
   const input = {
     name: adjustName(getVenueName(index)),
@@ -55,11 +59,12 @@ function buildSampleVenue(
   };
   return {
     ...buildVenue(id, input, 0),
-    latitude: town.latitude + (random.getFraction() - 0.5) / 60,
-    longitude: town.longitude + (random.getFraction() - 0.5) / 60,
+    latitude: town.latitude + (random.getFraction() - 0.5) * spreadDegrees,
+    longitude: town.longitude + (random.getFraction() - 0.5) * spreadDegrees,
     timeZone: 'America/Los_Angeles',
-    pinPrecision: status === 'potential' && index % 2 === 1 ? 'town' : 'address',
+    pinPrecision: index % 15 === 7 ? 'town' : 'address',
     locatedAtMs: 0,
+    ...(id === UNPINNED_VENUE_ID && { address: '', ...UNKNOWN_LOCATION }),
     lastOutreachDate:
       status === 'potential'
         ? null
