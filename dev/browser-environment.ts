@@ -18,6 +18,7 @@ import { createBrowserKeyValueStore } from './stand-ins/key-value-store';
 import { locator } from './stand-ins/locator';
 import { mapAssets } from './stand-ins/map-assets';
 import { notifier } from './stand-ins/notifier';
+import { applyPhoneAppearance } from './stand-ins/phone-appearance';
 import { photoCapture } from './stand-ins/photo-capture';
 import { createBrowserSqlite } from './stand-ins/sqlite';
 import { getInstallName } from './stand-ins/storage-keys';
@@ -25,6 +26,7 @@ import { textRecognizer } from './stand-ins/text-recognizer';
 
 /** Stand-ins for everything that a browser lacks. */
 export async function loadEnvironment(): Promise<Environment> {
+  applyPhoneAppearance();
   const installName = getInstallName();
   function createDatabaseStore(storeName: string) {
     return createStore(`showtally-${installName}-${storeName}`, storeName);
