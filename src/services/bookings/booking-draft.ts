@@ -21,6 +21,7 @@ import { areBookingsOverlapping, type BookingTimes, calculateInstants } from '@/
 import { type CalendarDate, shiftDate } from '@/lib/calendar-date';
 import { dateField } from '@/lib/fields';
 import { formatAmountInput } from '@/lib/money';
+import { listRepeatDates, type Repeat } from '@/lib/repeat';
 import type { Venue } from '@/lib/venue';
 
 import { getDefaultCalendarChoice } from '../calendar-export/chosen-calendars';
@@ -101,22 +102,31 @@ export function listRecentVenues(context: ServiceContext) {
 
 export interface BookingSlot extends Omit<BookingTimes, 'timeZone'> {
   venueId: string;
+  repeat: Repeat;
   /** The booking that is being edited. */
   bookingId?: string;
 }
 
+/** Two days cover an overnight booking in a distant time zone. */
+function getNearbyRange(firstDate: CalendarDate, lastDate: CalendarDate) {
+  return { startDate: shiftDate(firstDate, -2), endDate: shiftDate(lastDate, 2) };
+}
+
+/** Returns the bookings that overlap `slot` on any of its dates. */
 export async function listOverlappingBookings({ database, ports }: ServiceContext, slot: BookingSlot) {
   if (slot.date === '') return [];
+  const dates = listRepeatDates(slot.date, slot.repeat);
   return database.runQuery(async (db) => {
-    const venue = await selectVenue(db, slot.venueId);
-    const times = { ...slot, timeZone: venue?.timeZone ?? ports.device.getTimeZone() };
-    const candidate = { ...times, ...calculateInstants(times) };
-    // Two days cover an overnight booking in a distant time zone.
-    const nearbyRange = { startDate: shiftDate(slot.date, -2), endDate: shiftDate(slot.date, 2) };
-    const nearby = await selectBookingSummaries(
-      db,
-      matchAll(matchDateRange(nearbyRange), matchNotCancelled()),
+    const timeZone = (await selectVenue(db, slot.venueId))?.timeZone ?? ports.device.getTimeZone();
+    const candidates = dates
+      .map((date) => ({ ...slot, date, timeZone }))
+      .map((times) => ({ ...times, ...calculateInstants(times) }));
+    const range = getNearbyRange(slot.date, dates.at(-1) ?? slot.date);
+    const others = await selectBookingSummaries(db, matchAll(matchDateRange(range), matchNotCancelled()));
+    return others.filter(
+      (other) =>
+        other.id !== slot.bookingId &&
+        candidates.some((candidate) => areBookingsOverlapping(candidate, other)),
     );
-    return nearby.filter((other) => other.id !== slot.bookingId && areBookingsOverlapping(candidate, other));
   });
 }

@@ -21,7 +21,7 @@ import { TODAY } from '@test/fakes/device';
 import { createTestContext, restartApp } from '@test/test-context';
 
 import { saveBand } from '../bands';
-import { getBookingDraft } from './booking-draft';
+import { getBookingDraft, listOverlappingBookings } from './booking-draft';
 import { listMonthBookings, listUpcomingBookings } from './booking-lists';
 import { setBookingStatus } from './booking-status';
 import { setDefaultCommission } from './default-commission';
@@ -202,6 +202,19 @@ describe('a series', () => {
     await createBooking(context, input, { frequency: 'weekly', count: 3 });
     return { context, bookings: await listUpcomingBookings(context, null, FIRST_PAGE) };
   }
+
+  test('reports an overlap on one of its later dates', async () => {
+    const context = await createTestContext();
+    const { id, venueId } = await addBooking(context, { date: '2027-07-16' });
+    const input = buildBookingInput({ venueId, date: '2027-07-02' });
+
+    const overlaps = await listOverlappingBookings(context, {
+      ...input,
+      repeat: { frequency: 'weekly', count: 3 },
+    });
+
+    expect(overlaps).toMatchObject([{ id }]);
+  });
 
   test('keeps its wall-clock time across daylight saving', async () => {
     const { bookings } = await addWeeklySeries('2027-10-29');

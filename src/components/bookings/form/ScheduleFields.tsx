@@ -4,7 +4,7 @@ import { getBookingName } from '@/lib/booking';
 import { parseRepeat } from '@/lib/booking-form';
 import { shiftTime } from '@/lib/booking-times';
 import { formatDate } from '@/lib/date-format';
-import { listRepeatDates, REPEAT_FREQUENCY_LABELS } from '@/lib/repeat';
+import { listRepeatDates, NO_REPEAT, REPEAT_FREQUENCY_LABELS } from '@/lib/repeat';
 import { joinParts } from '@/lib/text';
 import { useOverlappingBookings } from '@/state/bookings';
 import { useFormatter } from '@/state/settings';
@@ -18,6 +18,7 @@ import { TimeField } from '../../forms/TimeField';
 import { Notice } from '../../Notice';
 import { listOptions } from '../../options';
 
+const MAX_OVERLAP_NOTICE_COUNT = 5;
 const TYPICAL_START_TIME = '20:00';
 
 interface ScheduleFieldsProps extends BookingFieldsProps {
@@ -30,7 +31,9 @@ export function ScheduleFields({ form: { control }, bookingId }: ScheduleFieldsP
     control,
     name: ['venueId', 'date', 'arrivalTime', 'startTime', 'endTime', 'repeatFrequency', 'repeatCount'],
   });
+  const repeat = parseRepeat(repeatFrequency, repeatCount);
   const { data: overlappingBookings = [] } = useOverlappingBookings({
+    repeat: repeat ?? NO_REPEAT,
     bookingId,
     venueId,
     date,
@@ -40,7 +43,6 @@ export function ScheduleFields({ form: { control }, bookingId }: ScheduleFieldsP
   });
   const { formatBookingTimes } = useFormatter();
 
-  const repeat = parseRepeat(repeatFrequency, repeatCount);
   const lastDate = repeat && date ? listRepeatDates(date, repeat).at(-1) : undefined;
   const likelyStartTime = startTime ?? (arrivalTime ? shiftTime(arrivalTime, 1) : TYPICAL_START_TIME);
 
@@ -81,7 +83,7 @@ export function ScheduleFields({ form: { control }, bookingId }: ScheduleFieldsP
           suggestedTime={shiftTime(likelyStartTime, 3)}
         />
       </FieldRow>
-      {overlappingBookings.map((other) => (
+      {overlappingBookings.slice(0, MAX_OVERLAP_NOTICE_COUNT).map((other) => (
         <Notice
           key={other.id}
           icon="alert-triangle"
