@@ -22,13 +22,14 @@ export default function MoneyScreen() {
   const currentMonth = getMonth(useToday());
   const [filter, setFilter] = useState(NO_ENTRY_FILTER);
   const [addEntry] = useAction((context) => showAddEntryMenu(context));
+  const query = useEntries(filter);
   const isFiltered = Object.values(filter).some((value) => value !== null);
 
   return (
     <Screen header={<TabHeader title="Money" addLabel="Add money entry" onAdd={addEntry} />}>
       <PagedList
         isGrouped
-        query={useEntries(filter)}
+        query={query}
         header={
           <>
             <MonthSummaryCard
@@ -46,7 +47,9 @@ export default function MoneyScreen() {
                 onPress={() => router.push('/taxes')}
               />
             </RowGroup>
-            <EntryFilterChips filter={filter} onChange={setFilter} />
+            {(isFiltered || query.items.length > 0) && (
+              <EntryFilterChips filter={filter} onChange={setFilter} />
+            )}
           </>
         }
         renderItem={(entry) => <EntryRow entry={entry} />}

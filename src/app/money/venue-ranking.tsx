@@ -1,12 +1,13 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { PeriodStepper } from '@/components/PeriodStepper';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { StateMessage } from '@/components/StateMessage';
+import { Text } from '@/components/Text';
 import { getYear } from '@/lib/calendar-date';
 import { formatCount, joinParts } from '@/lib/text';
 import { useVenueRanking } from '@/state/money';
@@ -36,10 +37,13 @@ export default function VenueRankingScreen() {
         renderItem={(venue) => (
           <ListRow
             leading={
-              <Badge
-                label={String(venue.rank)}
-                color={venue.rank <= HIGHLIGHTED_RANK_COUNT ? 'date' : 'potential'}
-              />
+              <Text
+                variant="heading"
+                color={venue.rank <= HIGHLIGHTED_RANK_COUNT ? 'date' : 'textSecondary'}
+                style={styles.rank}
+              >
+                {venue.rank}
+              </Text>
             }
             title={venue.name}
             subtitle={joinParts([
@@ -63,3 +67,7 @@ export default function VenueRankingScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  rank: { minWidth: 26, textAlign: 'center' },
+});

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { sumBy } from '@/lib/collections';
 import { formatCount, joinParts } from '@/lib/text';
 import { useReceivables } from '@/state/money';
 import { useFormatter } from '@/state/settings';
 import { useHasFeature } from '@/state/tier';
+import { spacing } from '@/theme';
 
 import { Card } from '../Card';
 import { Row } from '../Flex';
@@ -17,8 +19,8 @@ export function BalanceCards() {
   const hasCutPayments = useHasFeature('cutPayments');
   const overdueCount = receivables?.filter((booking) => booking.isOverdue).length ?? 0;
   return (
-    <Row gap="sm" align="stretch">
-      <Card isFlexible onPress={() => router.push('/money/owed-to-you')}>
+    <Row isWrapping gap="sm" align="stretch">
+      <Card style={styles.card} onPress={() => router.push('/money/owed-to-you')}>
         <Stat
           label="Owed to you"
           value={receivables ? formatAmount(sumBy(receivables, (booking) => booking.balanceCents)) : '–'}
@@ -29,13 +31,18 @@ export function BalanceCards() {
           color="income"
         />
       </Card>
-      <Card isFlexible onPress={() => router.push('/money/you-owe')}>
+      <Card style={styles.card} onPress={() => router.push('/money/you-owe')}>
         {hasCutPayments ? (
           <OwedToBandStat />
         ) : (
-          <Stat label="You owe" value="Premium" caption="Track bandmate pay" color="date" />
+          <Stat label="You owe" value="Premium" caption="Bandmate pay" color="date" />
         )}
       </Card>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The cards stack when an amount does not fit in half of the row.
+  card: { flexGrow: 1, minWidth: '48%', paddingRight: spacing.sm },
+});

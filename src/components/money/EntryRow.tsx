@@ -10,8 +10,14 @@ import { openEntry } from '@/state/money-entries';
 import { useFormatter, useToday } from '@/state/settings';
 import { getAmountColor } from '@/theme';
 
+import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 import { ENTRY_STYLES } from './entry-styles';
+
+function getEntryIcon(entry: MoneyEntry): IconName {
+  if (entry.isAutomatic) return 'percent';
+  return entry.receiptPhotoId ? 'paperclip' : ENTRY_STYLES[entry.kind].icon;
+}
 
 interface EntryRowProps {
   entry: MoneyEntry & { bookingName?: string | null };
@@ -21,7 +27,6 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, isOnBookingSheet }: EntryRowProps) {
   const { formatAmount, formatSignedAmount, formatDistance } = useFormatter();
-  const { icon, color } = ENTRY_STYLES[entry.kind];
   const countedCents = getCountedCents(entry);
   const signedCents = entry.kind === 'expense' ? -countedCents : countedCents;
   const subtitle = joinParts([
@@ -29,14 +34,14 @@ export function EntryRow({ entry, isOnBookingSheet }: EntryRowProps) {
     entry.vendor && entry.category && EXPENSE_CATEGORY_LABELS[entry.category],
     entry.destination || entry.bookingName,
     entry.amountCents < 0 && 'Refund',
-    entry.isAutomatic && 'Automatic',
+    entry.isAutomatic && isOnBookingSheet && 'Automatic',
     countedCents !== entry.amountCents && `Your share of ${formatAmount(entry.amountCents)}`,
   ]);
 
   return (
     <ListRow
-      icon={entry.receiptPhotoId ? 'paperclip' : icon}
-      iconColor={color}
+      icon={getEntryIcon(entry)}
+      iconColor={ENTRY_STYLES[entry.kind].color}
       title={getMoneyEntryName(entry)}
       subtitle={subtitle}
       value={entry.kind === 'mileage' ? formatDistance(entry.distanceMiles) : formatSignedAmount(signedCents)}

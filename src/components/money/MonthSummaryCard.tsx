@@ -50,7 +50,11 @@ export function MonthSummaryCard({ lastMonth, selectedMonth, onSelectMonth }: Mo
       {(months) => (
         <Card>
           {months.filter((totals) => totals.month === selectedMonth).map(renderFigure)}
-          <MonthChart months={months} selectedMonth={selectedMonth} onSelectMonth={onSelectMonth} />
+          {months.some((totals) => totals.incomeCents !== 0 || totals.costCents !== 0) ? (
+            <MonthChart months={months} selectedMonth={selectedMonth} onSelectMonth={onSelectMonth} />
+          ) : (
+            <Text variant="caption">Your last six months chart here once you’ve played a gig.</Text>
+          )}
         </Card>
       )}
     </QueryContent>

@@ -2,6 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 
@@ -10,7 +11,6 @@ import { spacing } from '@/theme';
 import { Column } from '../Flex';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
-import { useBodyPadding } from '../screen/use-body-padding';
 import { Text } from '../Text';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
@@ -55,7 +55,10 @@ export function Sheet({ icon, title, isDraggable, onClose, children }: SheetProp
     >
       <SheetFrame isDraggable={isDraggable} onClose={onClose}>
         <BottomSheetScrollView>
-          <Column gap="md" style={[useBodyPadding(), styles.content]}>
+          <Column
+            gap="md"
+            style={[styles.content, { paddingBottom: useSafeAreaInsets().bottom + spacing.screen }]}
+          >
             {icon && <IconTile icon={icon} color="accent" size={52} />}
             <Text variant="heading" role="heading">
               {title}
@@ -71,5 +74,5 @@ export function Sheet({ icon, title, isDraggable, onClose, children }: SheetProp
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm },
+  content: { paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
 });

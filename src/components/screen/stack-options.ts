@@ -13,10 +13,8 @@ export function getStackOptions(route: StackRoute, routes: StackRoute[]): Native
   if (route.name === GIG_SHEET_ROUTE_NAME) return { presentation: 'transparentModal', animation: 'fade' };
 
   // On iOS, a card that is pushed after a modal appears beneath it.
-  const routesBeneath = routes.slice(
-    0,
-    routes.findIndex((other) => other.key === route.key),
-  );
+  const index = routes.findIndex((other) => other.key === route.key);
+  const routesBeneath = index === -1 ? routes : routes.slice(0, index);
   if (routesBeneath.some((other) => other.name === GIG_SHEET_ROUTE_NAME))
     return { presentation: 'fullScreenModal' };
 
