@@ -1,15 +1,7 @@
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { moneyEntries } from './schema/money';
-
-export async function selectReceiptPhotoIds(db: Db): Promise<string[]> {
-  const rows = await db
-    .select({ photoId: moneyEntries.receiptPhotoId })
-    .from(moneyEntries)
-    .where(isNotNull(moneyEntries.receiptPhotoId));
-  return rows.flatMap((row) => row.photoId ?? []);
-}
 
 /** Matches `vendor` without its case and spaces, which OCR does not preserve. */
 export async function selectLastExpenseAtVendor(db: Db, vendor: string) {

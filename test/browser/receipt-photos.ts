@@ -26,3 +26,9 @@ export async function stubCamera(page: Page, jpeg: Buffer) {
     };
   }, jpeg.toString('base64'));
 }
+
+export async function waitForCamera(page: Page) {
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+}

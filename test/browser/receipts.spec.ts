@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { openPreview, tapControls } from './preview';
-import { choosePhoto, stubCamera } from './receipt-photos';
+import { choosePhoto, stubCamera, waitForCamera } from './receipt-photos';
 import { layOutReceipt, MUSIC_SHOP_ROWS } from '../receipts/receipt-layout';
 import { drawReceiptPhoto } from '../receipts/receipt-photo';
 
@@ -31,7 +31,7 @@ test('fills the form by real OCR of a tilted receipt in a shadow', async ({ page
   await stubCamera(page, drawReceiptPhoto(RECEIPT_LINES, { tiltDegrees: 5, shadowOpacity: 0.4 }));
   await openPreview(page, '/money/entry-form?kind=expense&start=scan', { dataSetName: 'fresh' });
   await tapControls(page, 'Continue');
-  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await waitForCamera(page);
 
   await tapControls(page, 'Take photo');
 

@@ -22,6 +22,7 @@ export interface PhotoConditions {
   inkOpacity: number;
   blurPixels: number;
   tableColor: string;
+  grainOpacity: number;
   typeface: keyof typeof FONT_FILES;
 }
 
@@ -31,12 +32,13 @@ const GOOD_CONDITIONS: PhotoConditions = {
   inkOpacity: 0.85,
   blurPixels: 0.5,
   tableColor: '#5b4330',
+  grainOpacity: 0,
   typeface: 'proportional',
 };
 
 /** Draws `lines` as a JPEG photo of a paper receipt on a table. */
 export function drawReceiptPhoto(lines: TextLine[], conditions: Partial<PhotoConditions> = {}): Buffer {
-  const { tiltDegrees, shadowOpacity, inkOpacity, blurPixels, tableColor, typeface } = {
+  const { tiltDegrees, shadowOpacity, inkOpacity, blurPixels, tableColor, grainOpacity, typeface } = {
     ...GOOD_CONDITIONS,
     ...conditions,
   };
@@ -53,7 +55,12 @@ export function drawReceiptPhoto(lines: TextLine[], conditions: Partial<PhotoCon
         <stop offset="0.55" stop-opacity="0" />
         <stop offset="0.62" stop-opacity="${shadowOpacity}" />
       </linearGradient>
+      <pattern id="grain" width="23" height="170" patternUnits="userSpaceOnUse">
+        <path d="M4 0 Q12 60 3 170 M12 10 Q16 50 13 90 M19 60 Q16 120 20 165" fill="none" stroke="#402810"
+              stroke-width="2.5" stroke-opacity="${grainOpacity}" />
+      </pattern>
       <rect width="100%" height="100%" fill="${tableColor}" />
+      <rect width="100%" height="100%" fill="url(#grain)" />
       <g transform="translate(${PHOTO_WIDTH / 2} ${PHOTO_HEIGHT / 2}) rotate(${tiltDegrees})
                     translate(${-RECEIPT_WIDTH / 2} ${-textHeight / 2})">
         <rect x="${-PAPER_MARGIN}" y="${-PAPER_MARGIN}" fill="#f1eee6"

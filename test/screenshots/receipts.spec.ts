@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureStates } from './capture';
 import { tapControls } from '../browser/preview';
-import { choosePhoto, stubCamera } from '../browser/receipt-photos';
+import { choosePhoto, stubCamera, waitForCamera } from '../browser/receipt-photos';
 import { layOutReceipt, MUSIC_SHOP_ROWS } from '../receipts/receipt-layout';
 import { drawReceiptPhoto } from '../receipts/receipt-photo';
 
@@ -20,15 +20,25 @@ async function attachPhoto(page: Page, jpeg: Buffer, expectedText: string) {
 
 captureStates([
   { name: 'receipt-none', path: FORM_PATH },
-  { name: 'receipt-permission', path: SCAN_PATH, dataSetName: 'fresh' },
+  { name: 'receipt-permission', path: FORM_PATH, dataSetName: 'fresh', taps: ['Scan a receipt'] },
   {
     name: 'receipt-permission-denied',
-    path: SCAN_PATH,
+    path: FORM_PATH,
+    taps: ['Scan a receipt'],
     beforeOpen: (page) =>
       page.addInitScript(() => localStorage.setItem('showtally-sample-permission-camera', '"denied"')),
   },
-  { name: 'receipt-camera', path: SCAN_PATH, beforeOpen: (page) => stubCamera(page, drawPhoto()) },
-  { name: 'receipt-camera-failed', path: SCAN_PATH },
+  {
+    name: 'receipt-camera',
+    path: SCAN_PATH,
+    beforeOpen: (page) => stubCamera(page, drawPhoto()),
+    prepare: waitForCamera,
+  },
+  {
+    name: 'receipt-camera-failed',
+    path: SCAN_PATH,
+    prepare: (page) => page.getByText('didn’t start').waitFor(),
+  },
   {
     name: 'receipt-scanning',
     path: FORM_PATH,

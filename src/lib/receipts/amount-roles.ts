@@ -15,7 +15,7 @@ export type AmountRole =
   | 'information'
   | 'item';
 
-const TAX = 'TAX|GST|HST|PST|VAT';
+const TAX = 'TAX(?!I$|IFARE|ITOTAL)|GST|HST|PST|VAT(?!E|ION)';
 const CARD = 'VISA|MASTER|AMEX|AMERICANEXPRESS|DISCOVER|DEBIT|CREDIT';
 const TOTAL = 'T[OQD]TA[LI]';
 
@@ -36,18 +36,23 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ],
   ['cashBack', /CASHBACK/],
   ['change', /^(?:YOUR|CASH|TOTAL)?CHANGE|CHANGEDUE/],
-  ['total', new RegExp(`${TOTAL}.*(?:INC|WITH|AFTER|ROUNDED)|ROUNDE?D${TOTAL}`)],
+  ['adjustment', /SAVING/],
+  ['total', new RegExp(`${TOTAL}(?:WT|.*(?:INC|WITH|PLUS|AFTER|ROUNDED))|ROUNDE?D${TOTAL}`)],
+  ['information', /(?:TIP|GRATUITY)INCL|INCL.*(?:TIP|GRATUITY)/],
   ['tip', /^(?:ADD|ADDED|ADDITIONAL|DRIVER|TOTAL)?TIP|TIP$|GRATUITY/],
-  ['adjustment', new RegExp(`(?:${TAX})(?!I$|IFARE)|DISCOUNT|SAVING|COUPON|PROMO|ROUND(?:ING|ADJ)|TRADEIN`)],
+  ['adjustment', new RegExp(`${TAX}|DISCOUNT|COUPON|PROMO|ROUND(?:ING|ADJ)|TRADEIN`)],
   [
     'adjustment',
-    /SERVICECH|SVC|SURCHARGE|SHIPPING|DELIVERY|(?:SERVICE|CARD|BOOKING|CONVENIENCE|TOTAL)FEE|NONCASH/,
+    /SERVICECH|SVC|SURCHARGE|SHIPPING|DELIVERY(?!TOTAL)|(?:SERVICE|CARD|BOOKING|CONVENIENCE|TOTAL)FEE|NONCASH/,
   ],
-  ['payment', new RegExp(`TEND(?:ER|ERED)?$|${TOTAL}(?:PAYMENTS?|CREDITS)|DEPOSIT(?:PAID|APPLIED)`)],
+  [
+    'payment',
+    new RegExp(`TEND(?:ER|ERED)?$|RECEIVED|${TOTAL}(?:PAID|PAYMENTS?|CREDITS)|DEPOSIT(?:PAID|APPLIED)`),
+  ],
   [
     'total',
     new RegExp(
-      `${TOTAL}|(?:BAL|BALANCE|AMOUNT|AMT|PAYMENT)(?:DUE|PAYABLE)|^BALANCE$|TOPAY$|PLEASEPAY|NETT?(?:AMT|AMOUNT)`,
+      `${TOTAL}|(?:BAL|BALANCE|AMOUNT|AMT|PAYMENT)(?:DUE|PAYABLE)|^(?:BALANCE|DUE)$|TOPAY$|PLEASEPAY|NETT?(?:AMT|AMOUNT)`,
     ),
   ],
   [
@@ -60,9 +65,16 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
 /** Digits that OCR reads in place of a letter: "T0TAL". */
 const LETTERS_BY_DIGIT: Record<string, string> = { 0: 'O', 1: 'L', 4: 'A', 5: 'S', 8: 'B' };
 
+const ITEM_COUNT = /\d+\s?ITEMS?/;
+/** Another column of the row: "GALLONS 10.214  TOTAL". */
+const COLUMN_BEFORE_TOTAL = /.*\d(?=.*TOTAL)/;
+
 export function getAmountRole(label: string): AmountRole {
   const letters = label
-    .replace(/(?<=[A-Z])\d(?=[A-Z])|(?<=TA)1\b/g, (digit) => LETTERS_BY_DIGIT[digit] ?? digit)
+    .replace(ITEM_COUNT, '')
+    .replace(/T[O0]TA[1!|\]]/, 'TOTAL')
+    .replace(/(?<=[A-Z])\d(?=[A-Z])/g, (digit) => LETTERS_BY_DIGIT[digit] ?? digit)
+    .replace(COLUMN_BEFORE_TOTAL, '')
     .replace(/[^A-Z]/g, '')
     .replace(/(?:USD|CAD|EUR|GBP)$/, '');
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? 'item';

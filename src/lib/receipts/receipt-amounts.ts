@@ -5,6 +5,8 @@ export interface ReceiptAmount {
   role: AmountRole;
   /** Without its sign. Receipts disagree on which of payments and discounts are negative. */
   amountCents: number;
+  /** A payment that need not equal the total: cash, a gift card or a deposit. */
+  isInexact: boolean;
 }
 
 const WHOLE_UNITS = String.raw`[1-9]\d{0,2}(?:[,.]\d{3})+|\d{1,7}`;
@@ -13,7 +15,8 @@ const DECIMAL_AMOUNT = String.raw`(?<![\d/]|\d[.,:])(${WHOLE_UNITS})(?: ?\. ?|,)
 const WHOLE_AMOUNT = String.raw`[$€£] ?(\d[\d,]*)$`;
 const AMOUNT = new RegExp(`${DECIMAL_AMOUNT}|${WHOLE_AMOUNT}`, 'g');
 
-const TIP_PERCENT = /(?<![\d.])(?:1[0-9]|2[0-5]|30)(?:\.0+)?\s?%/;
+const TIP_PERCENT = /(?<![\d.])(?:1[0-9]|2[0-5]|30)(?:\.0+)?\s?%/g;
+const OTHER_PERCENT_LABEL = /TAX|VAT|[GH]ST|DISC|OFF/;
 const SUGGESTION_WORD = /SUGGEST|GUIDE|RECOMMEND|CONVENIENCE|ADD\s?A?\s?TIP/;
 const SUMMARY_HEADING = /(?:TAX|GST|VAT)\s?(?:SUMMARY|ANALYSIS|BREAKDOWN)/;
 /** A tax summary has a heading, column titles, a few rates and its own total. */
@@ -35,6 +38,7 @@ function parseRowAmounts(text: string): ReceiptAmount[] {
     return {
       role: role === 'total' && isNegative ? 'refund' : role,
       amountCents: Number((units ?? wholeUnits).replace(/\D/g, '') + fraction),
+      isInexact: /CASH(?!LESS)|TENDER|GIFT|DEPOSIT/.test(label),
     };
   });
 }
@@ -48,16 +52,34 @@ function joinWrappedRows(rowTexts: string[]): string[] {
   });
 }
 
-/** Suggestions come as a list of percentages, or below a heading. A single percentage is a tax or a charged gratuity. */
-function isTipSuggestion(rowTexts: string[], index: number): boolean {
-  const [previousText = '', text = '', nextText = ''] = [-1, 0, 1].map((offset) => rowTexts[index + offset]);
-  if (!TIP_PERCENT.test(text) || /TAX|VAT|[GH]ST|DISC|OFF/.test(text)) return false;
+/** Suggestions come as several percentages, or below a heading. A single one is a tax or a charged gratuity. */
+function hasSuggestedPercent(rowTexts: string[], index: number): boolean {
+  const text = rowTexts[index] ?? '';
+  if (!text.match(TIP_PERCENT) || OTHER_PERCENT_LABEL.test(text)) return false;
+  const nearbyTexts = rowTexts
+    .slice(Math.max(0, index - 2), index + 3)
+    .filter((other) => !OTHER_PERCENT_LABEL.test(other));
   return (
-    SUGGESTION_WORD.test(previousText + text) || TIP_PERCENT.test(previousText) || TIP_PERCENT.test(nextText)
+    SUGGESTION_WORD.test(`${rowTexts[index - 1]}${text}`) ||
+    new Set(nearbyTexts.join(' ').match(TIP_PERCENT)).size > 1
   );
 }
 
-function isTaxSummaryTotal(rowTexts: string[], index: number, amounts: ReceiptAmount[]): boolean {
+/** A suggestion's tip can have the total that it would give on the row below. */
+function isTipSuggestion(rowTexts: string[], index: number): boolean {
+  if (hasSuggestedPercent(rowTexts, index)) return true;
+  const followsSingleTip =
+    hasSuggestedPercent(rowTexts, index - 1) && rowTexts[index - 1]?.match(AMOUNT)?.length === 1;
+  return (
+    followsSingleTip &&
+    [index - 3, index + 1].some((other) => hasSuggestedPercent(rowTexts, other)) &&
+    !hasSuggestedPercent(rowTexts, index - 2)
+  );
+}
+
+/** A row of a tax summary, or of suggested tips that are set in columns. */
+function isTableRow(rowTexts: string[], index: number, amounts: ReceiptAmount[]): boolean {
+  if (amounts.length > 2 && amounts.at(-1)?.role === 'item') return true;
   const precedingTexts = rowTexts.slice(Math.max(0, index - SUMMARY_ROW_COUNT), index);
   return amounts.length > 1 && precedingTexts.some((text) => SUMMARY_HEADING.test(text));
 }
@@ -67,7 +89,7 @@ function dropLeadingColumns(amounts: ReceiptAmount[]): ReceiptAmount[] {
   const [first, ...others] = amounts;
   const last = others.at(-1);
   if (!first || !last || others.some((amount) => amount.role !== 'item')) return amounts;
-  return [{ role: first.role, amountCents: last.amountCents }];
+  return [{ ...first, amountCents: last.amountCents }];
 }
 
 /** Lists the non-zero amounts of the upper-case `rowTexts` that belong to the bill, in printed order. */
@@ -75,7 +97,7 @@ export function listReceiptAmounts(rowTexts: string[]): ReceiptAmount[] {
   return joinWrappedRows(rowTexts.map(restoreDigits))
     .flatMap((text, index) => {
       const amounts = parseRowAmounts(text);
-      const isExcluded = isTipSuggestion(rowTexts, index) || isTaxSummaryTotal(rowTexts, index, amounts);
+      const isExcluded = isTipSuggestion(rowTexts, index) || isTableRow(rowTexts, index, amounts);
       return isExcluded ? [] : dropLeadingColumns(amounts);
     })
     .filter(

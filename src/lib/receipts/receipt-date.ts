@@ -40,7 +40,7 @@ const MONTH_FIRST_DATE = new RegExp(String.raw`${MONTH}${GAP}${DAY}(?:[\s/.,'’
 
 /** Labels are matched without their spaces. */
 const OTHER_DATE_LABEL =
-  /EXP(?!RESS|ERIENCE|O|ENSE)|VALID|UNTIL|THRU|THROUGH|BEFORE|RETURN|EXCHANGE|REDEEM|OFFER|DUE|READY|PROMISED|SINCE|BIRTH|DOB|ARRIV|CHECK-?IN|NEXT|RENEW|EVENT/;
+  /EXP(?!RESS|ERIENCE|O|ENSE)|VALID|UNTIL|(?<!DRIVE-?)THRU|THROUGH|BEFORE|RETURN|EXCHANGE|REDEEM|OFFER|DUE|READY|PROMISED|SINCE|BIRTH|DOB|ARRIV|CHECK-?IN|NEXT|RENEW|EVENTDATE/;
 const PURCHASE_DATE_LABEL = /DATE|PAID|PLACED|DEPART|CHECK-?OUT|EXIT/;
 const TIME_PATTERN = new RegExp(TIME);
 
@@ -58,7 +58,7 @@ function parseNumericDate(text: string, dateOrder: DateOrder): CalendarDate | nu
   if (!match) return null;
   const [, first = '', separator, second = '', third = ''] = match;
   // "2.4.11" is a version or an item number.
-  if (separator !== '/' && `${first}${second}${third}`.length < 6 - Number(separator === '-')) return null;
+  if (separator === '.' && `${first}${second}${third}`.length < 6) return null;
   if (first.length === 4 || (dateOrder === 'YMD' && third.length === 2 && Number(first) > 12))
     return buildDate(first, Number(second), Number(third));
 

@@ -3,7 +3,7 @@ import type { AmountRole } from './amount-roles';
 import { listReceiptAmounts, type ReceiptAmount } from './receipt-amounts';
 
 /** How much each kind of evidence adds to a candidate's score. */
-const WEIGHTS = { totalLabel: 4, chargeLabel: 3, repetition: 1, payment: 3, arithmetic: 2 };
+const WEIGHTS = { totalLabel: 4, chargeLabel: 3, repetition: 1, payment: 3, arithmetic: 3 };
 const MIN_SCORE = 3;
 /** Cash is rounded to five cents where there is no smaller coin. */
 const CASH_ROUNDING_CENTS = 5;
@@ -126,9 +126,11 @@ function isFollowedByTip(amounts: ReceiptAmount[], candidateCents: number): bool
   return lastIndex >= 0 && filterByRole(amounts.slice(lastIndex + 1), 'tip').length === 1;
 }
 
-/** Cash that was handed over is a round amount. Without its change, it says nothing about the total. */
-function isTenderWithoutChange(amounts: ReceiptAmount[], paidCents: number): boolean {
-  return paidCents % 100 === 0 && filterByRole(amounts, 'change').length === 0;
+/** A round amount of cash whose change is unknown says nothing about the total. */
+function isRoundTender(amounts: ReceiptAmount[], paidCents: number): boolean {
+  return (
+    paidCents % 100 === 0 && amounts.some((amount) => amount.isInexact && amount.amountCents === paidCents)
+  );
 }
 
 /**
@@ -142,7 +144,7 @@ export function findTotalCents(rowTexts: string[]): number | null {
     ...listRemainderCents(amounts),
     ...listCents(amounts, 'refund'),
   ];
-  const paidCents = listPaidCents(amounts).filter((cents) => !isTenderWithoutChange(amounts, cents));
+  const paidCents = listPaidCents(amounts).filter((cents) => !isRoundTender(amounts, cents));
   const [best, runnerUp] = [...new Set([...listCents(amounts, 'total', 'charge'), ...paidCents])]
     .filter((cents) => !excludedCents.includes(cents))
     .map((cents) => ({ cents, score: scoreCandidate(amounts, cents) }))

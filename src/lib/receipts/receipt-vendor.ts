@@ -7,7 +7,7 @@ const MAX_VENDOR_LENGTH = 60;
 /** A row this much taller than the receipt's usual row is a logo or a title. */
 const LARGE_TEXT_RATIO = 1.35;
 /** In rows: how far down a name may stand and still beat the first row. */
-const BONUSES = { largeText: 2.5, companySuffix: 3, greeting: 1.5 };
+const BONUSES = { largeText: 2.5, companySuffix: 4, greeting: 1.5 };
 
 /** The patterns allow for dropped spaces. */
 const GREETING =
@@ -16,8 +16,8 @@ const OWNER_PREFIX = /^(?:\w+\s+(?:and|&)\s+)?(?:own|operat|manag)\w*\s+by\b:?\s
 const COMPANY_SUFFIX = /(?:\b(?:inc|llc|ltd|limited|corp|gmbh|plc|pty|s\/b)|sdn\.?\s*bhd)\.?$/i;
 const BOILERPLATE = new RegExp(
   [
-    String.raw`^(?:your|sales?|tax|cash|official|customer|merchant|guest|store|duplicate|payment|simplified|fuel|parking|\s)*(?:receipt|invoice|copy|check|folio|bill|reprint|sale)\b`,
-    String.raw`^(?:welcome|hello|thank|duplicate|reprint|dine\s*in|take\s*out|to\s*go$|us$|name$|page\s*\d)`,
+    String.raw`^(?:your|sales?|tax|cash|official|customer|merchant|guest|store|duplicate|payment|simplified|fuel|parking|\s)*(?:receipt|invoice|copy|check|folio|bill|reprint|sale)(?:[^a-z]*$|\s*(?:no\b|number))`,
+    String.raw`^(?:welcome|hello|thank|duplicate|reprint|dine\s*in|take\s*out|to\s*go$|us$|name$|(?:your\s*)?order\s*(?:number|no\b|$)|page\s*\d)`,
     String.raw`survey|feedback|chance\s*to|see\s*back|tell\s*us|keep\s*this|how\s*(?:was|did)`,
   ].join('|'),
   'i',
@@ -25,7 +25,7 @@ const BOILERPLATE = new RegExp(
 /** An address, a phone number or the details of the sale. The name stands above them. */
 const DETAILS = new RegExp(
   [
-    String.raw`^\d+.*(?:\b(?:st|rd|dr|ln|ct|way|pl)\b|street|road|ave|blvd|hwy|highway|pkwy|route|suite)|^\d{3,}\s*[a-z]{2}`,
+    String.raw`^\d+(?!\d|st|nd|rd|th).*(?:\b(?:st|rd|dr|ln|ct|way|pl)\b|street|road|ave|blvd|hwy|highway|pkwy|route|suite)|^\d{3,}\s*[a-z]{2}`,
     String.raw`^(?:no|lot|unit|p\.?o\.?\s*box)[.:\s]*\w?-?\d|[a-z]{2},?\s*\d{5}(?:-\d{4})?$|\d{3}\W{1,2}\d{3}\W\d{4}`,
     String.raw`^(?:tel|phone|fax|date|time|server|cashier|table|order|pump|bill\s*to|ship\s*to)\s*[:#\d]|\d[.,]\d\d\b|^(?:sub)?total\W*$`,
   ].join('|'),

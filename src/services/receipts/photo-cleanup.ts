@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
-import { selectReceiptPhotoIds } from '@/db/receipts';
+import { selectPhotoIds } from '@/db/backup-photos';
+import { LOCAL_COPY_DAYS } from '@/lib/backup/backup-state';
 import { DAY_MS } from '@/lib/calendar-date';
 import { getPhotoFileName } from '@/lib/file-name';
 
+import { getRestoreStatus } from '../backup/restore-backup';
 import type { ServiceContext } from '../context';
 
-/** Long enough for a user to notice a wrong restore, and to restore the right backup. */
-const RETENTION_MS = 30 * DAY_MS;
+/** Longer than a replaced backup can be brought back, since that can refer to the photo again. */
+const RETENTION_MS = 2 * LOCAL_COPY_DAYS * DAY_MS;
 
 /** Kept outside the database, which a restore replaces. */
 const ORPHANS_KEY = 'orphaned-photos';
@@ -17,7 +19,7 @@ const orphansSchema = z.record(z.string(), z.number());
 
 async function listOrphanedFileNames({ ports, database }: ServiceContext): Promise<string[]> {
   const fileNames = await ports.photoFiles.listFileNames();
-  const referencedNames = new Set((await database.runQuery(selectReceiptPhotoIds)).map(getPhotoFileName));
+  const referencedNames = new Set((await database.runQuery(selectPhotoIds)).map(getPhotoFileName));
   return fileNames.filter((fileName) => !referencedNames.has(fileName));
 }
 
@@ -26,6 +28,9 @@ export async function deleteOrphanedPhotos(context: ServiceContext) {
   const { device, photoFiles, preferences } = context.ports;
   const nowMs = device.getNowMs();
   const knownOrphans = orphansSchema.parse(JSON.parse((await preferences.getItem(ORPHANS_KEY)) ?? '{}'));
+
+  // The records that Undo returns to can refer to a photo that no run has seen referenced.
+  if ((await getRestoreStatus(context))?.undoDeadlineMs) return;
 
   const remainingOrphans: typeof knownOrphans = {};
   for (const fileName of await listOrphanedFileNames(context)) {

@@ -5,13 +5,18 @@ import type { TextLine } from '../text-line';
 import { convertToGray, convertToRgba, type GrayImage, type RgbaImage, transformImage } from './gray-image';
 import { removeBackground } from './remove-background';
 import { estimateSkewRadians } from './skew';
+import { thickenStrokes } from './thicken-strokes';
 
 /** Reads the page as one block. Automatic layout analysis drops a column of short amounts. */
 const SINGLE_BLOCK_MODE = '6';
 /** A smaller image is enlarged, because Tesseract misreads letters below about 20 pixels. */
 const MIN_PIXEL_COUNT = 1_500_000;
 const MAX_ENLARGEMENT = 2.5;
-const MIN_CONFIDENCE = 0.3;
+const MIN_WORD_CONFIDENCE = 0.3;
+/** A doubtful number is dropped, because an empty field is better than a wrong one. */
+const MIN_NUMBER_CONFIDENCE = 0.65;
+/** In multiples of the text's height. */
+const MAX_WORD_GAP = 2.5;
 const LEGIBLE_CONFIDENCE = 0.75;
 /** With fewer legible words, the photo is probably sideways or upside down. */
 const MIN_LEGIBLE_WORD_COUNT = 4;
@@ -20,13 +25,16 @@ const QUARTER_TURNS = [0, 1, 3, 2];
 export async function createEngine(wasmBinary: Uint8Array, gzippedModel: Uint8Array): Promise<OCREngine> {
   const engine = await createOCREngine({ wasmBinary });
   engine.loadModel(gunzipSync(gzippedModel));
+  // The prepared image has no light text on dark, and looking for it reads doubtful lines twice.
+  engine.setVariable('tessedit_do_invert', '0');
   return engine;
 }
 
 function recognizeWords(engine: OCREngine, image: GrayImage): TextItem[] {
   const enlargement = Math.sqrt(MIN_PIXEL_COUNT / image.pixels.length);
   const scale = Math.min(Math.max(enlargement, 1), MAX_ENLARGEMENT);
-  engine.loadImage(convertToRgba(transformImage(image, estimateSkewRadians(image), scale)) as ImageData);
+  const levelImage = transformImage(image, estimateSkewRadians(image), scale);
+  engine.loadImage(convertToRgba(thickenStrokes(levelImage)) as ImageData);
   // loadImage resets the mode.
   engine.setVariable('tessedit_pageseg_mode', SINGLE_BLOCK_MODE);
   return engine.getTextBoxes('word');
@@ -42,9 +50,9 @@ function groupWords(words: TextItem[]): TextItem[][] {
   const groups: TextItem[][] = [];
   for (const word of words) {
     if (word.flags & layoutFlags.StartOfLine) groups.push([]);
-    if (word.confidence < MIN_CONFIDENCE) continue;
+    if (word.confidence < (/\d/.test(word.text) ? MIN_NUMBER_CONFIDENCE : MIN_WORD_CONFIDENCE)) continue;
     const previous = groups.at(-1)?.at(-1)?.rect;
-    if (previous && word.rect.left - previous.right > 2.5 * (word.rect.bottom - word.rect.top))
+    if (previous && word.rect.left - previous.right > MAX_WORD_GAP * (word.rect.bottom - word.rect.top))
       groups.push([]);
     groups.at(-1)?.push(word);
   }
