@@ -4,17 +4,20 @@ import type { MapVenue } from '@/lib/map/pins';
 
 import type { BookingCondition } from './booking-conditions';
 import type { Db } from './database';
+import { buildJsonObject, defineJsonSelection, readRecords } from './json-select';
 import { bookings } from './schema/bookings';
 import { venues } from './schema/venues';
 
+const { id, name, address, status, latitude, longitude, pinPrecision, locatedAtMs } = venues;
+const mapVenueSelection = defineJsonSelection(
+  buildJsonObject({ id, name, address, status, latitude, longitude, pinPrecision, locatedAtMs }),
+);
+
 /** Every active venue, by name. */
 export function selectMapVenues(db: Db): Promise<MapVenue[]> {
-  const { id, name, address, status, latitude, longitude, pinPrecision, locatedAtMs } = venues;
-  return db
-    .select({ id, name, address, status, latitude, longitude, pinPrecision, locatedAtMs })
-    .from(venues)
-    .where(eq(venues.isArchived, false))
-    .orderBy(venues.searchText);
+  return readRecords(
+    db.select(mapVenueSelection).from(venues).where(eq(venues.isArchived, false)).orderBy(venues.searchText),
+  );
 }
 
 /** Addresses without a pin that were never geocoded, or last by `latestAttemptMs`. Newest venue first. */

@@ -129,7 +129,7 @@ describe('the pin picker', () => {
   test('saves a pin that directions then lead to', async () => {
     await openPinPicker((await addVenue(context)).id);
 
-    await callFromPage((page) => page.onCameraChange({ center: AUSTIN, zoom: 15 }));
+    await callFromPage((page) => page.onCameraChange({ center: AUSTIN, zoom: 15, isMoving: false }));
     await tapControl('Save pin');
     await tapControl(/^Directions$/);
 
@@ -139,7 +139,7 @@ describe('the pin picker', () => {
   test('refuses a pin while the map is zoomed out', async () => {
     await openPinPicker((await addVenue(context)).id);
 
-    await callFromPage((page) => page.onCameraChange({ center: AUSTIN, zoom: 4 }));
+    await callFromPage((page) => page.onCameraChange({ center: AUSTIN, zoom: 4, isMoving: false }));
     await tapControl('Save pin');
 
     await expectText('Zoom in closer to place the pin.');

@@ -25,7 +25,7 @@ export function MapLegend({ pins, selectedStatuses, onChange }: MapLegendProps) 
   }
 
   return (
-    <Row gap="xs" isWrapping style={styles.legend}>
+    <Row gap="xs" style={styles.legend}>
       {VENUE_STATUSES.map((status) => {
         const isSelected = selectedStatuses.includes(status);
         const pinCount = filterPins(pins, [status]).length;
@@ -42,7 +42,12 @@ export function MapLegend({ pins, selectedStatuses, onChange }: MapLegendProps) 
               <PinGlyph status={status} size={22} />
               <Text variant="bodyStrong">{pinCount}</Text>
             </Row>
-            <Text variant="badge" color={isSelected ? status : 'textSecondary'}>
+            <Text
+              variant="badge"
+              color={isSelected ? status : 'textSecondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {VENUE_STATUS_LABELS[status]}
             </Text>
           </Touchable>
@@ -57,11 +62,11 @@ const styles = StyleSheet.create({
   item: {
     ...surface,
     flexGrow: 1,
-    minWidth: '22%',
+    flexShrink: 1,
+    minWidth: '21%',
     alignItems: 'center',
     gap: 2,
     paddingVertical: 6,
-    paddingHorizontal: 2,
     borderRadius: radii.input,
   },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { framePoints, TOWN_ZOOM } from '@/lib/map/camera';
+import { framePins } from '@/lib/map/camera';
 import { filterPins, listPins, type MapVenue } from '@/lib/map/pins';
 import { VENUE_STATUS_LABELS, type VenueStatus } from '@/lib/venue';
 import { openPinReview } from '@/state/map';
@@ -85,12 +85,7 @@ export function PinMap({ venues, onAddVenue, onFailure }: PinMapProps) {
       {allPins.length > 0 && (
         <MapLegend pins={allPins} selectedStatuses={selectedStatuses} onChange={setSelectedStatuses} />
       )}
-      <MapView
-        pins={pins}
-        framing={framePoints(pins, TOWN_ZOOM)}
-        onOpenVenues={openVenues}
-        onFailure={onFailure}
-      >
+      <MapView pins={pins} framing={framePins(pins)} onOpenVenues={openVenues} onFailure={onFailure}>
         {renderOverlay()}
       </MapView>
     </>

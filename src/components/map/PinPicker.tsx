@@ -3,10 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { type Coordinates, getCoordinates } from '@/lib/coordinates';
 import { UserError } from '@/lib/errors';
-import { type Camera, framePoints, type Framing, STREET_ZOOM, TOWN_ZOOM } from '@/lib/map/camera';
+import {
+  type Camera,
+  framePoints,
+  type Framing,
+  NEIGHBORHOOD_ZOOM,
+  STREET_ZOOM,
+  TOWN_ZOOM,
+} from '@/lib/map/camera';
 import { getLocation } from '@/lib/map/locations';
 import { isPinApproximate, UNKNOWN_LOCATION, type Venue } from '@/lib/venue';
-import { setManualPin, setVenueLocation } from '@/services/map/venue-locations';
+import { setManualPin, revertVenueLocation } from '@/services/map/venue-locations';
 import { useAction } from '@/state/actions';
 import { useServiceContext } from '@/state/service-context';
 import { showToast } from '@/state/toast';
@@ -37,7 +44,7 @@ interface PinPickerProps {
 function getInitialFraming({ venue, otherPoints }: PinPickerProps): Framing {
   const point = getCoordinates(venue);
   if (!point) return framePoints(otherPoints, TOWN_ZOOM);
-  return framePoints([point], isPinApproximate(venue) ? TOWN_ZOOM : STREET_ZOOM);
+  return framePoints([point], isPinApproximate(venue) ? TOWN_ZOOM : NEIGHBORHOOD_ZOOM);
 }
 
 export function PinPicker(props: PinPickerProps) {
@@ -49,7 +56,10 @@ export function PinPicker(props: PinPickerProps) {
 
   function closeWithUndo(message: string) {
     goBack();
-    showToast({ message, undoChange: (context) => setVenueLocation(context, venue.id, getLocation(venue)) });
+    showToast({
+      message,
+      undoChange: (context) => revertVenueLocation(context, venue.id, getLocation(venue)),
+    });
   }
 
   const [savePin, isSaving] = useAction(async (context) => {
@@ -59,7 +69,7 @@ export function PinPicker(props: PinPickerProps) {
   });
 
   const [removePin] = useAction(async (context) => {
-    await setVenueLocation(context, venue.id, UNKNOWN_LOCATION);
+    await revertVenueLocation(context, venue.id, UNKNOWN_LOCATION);
     closeWithUndo(venue.address ? 'Your pin is removed. The address sets it again.' : 'Pin removed');
   });
 
@@ -78,7 +88,13 @@ export function PinPicker(props: PinPickerProps) {
       }
       footer={
         !hasFailed && (
-          <Button label="Save pin" isFlexible isBusy={isSaving} isDisabled={!camera} onPress={savePin} />
+          <Button
+            label="Save pin"
+            isFlexible
+            isBusy={isSaving}
+            isDisabled={!camera || camera.isMoving}
+            onPress={savePin}
+          />
         )
       }
     >

@@ -1,8 +1,10 @@
 import type { Coordinates } from '../coordinates';
+import type { Pin } from './pins';
 
 export const MAX_ZOOM = 17;
 /** A town fills the screen. Beyond it, a map without streets has nothing more to show. */
 export const TOWN_ZOOM = 11;
+export const NEIGHBORHOOD_ZOOM = 13;
 export const STREET_ZOOM = 15;
 
 /** West, south, east and north, in degrees. */
@@ -21,6 +23,8 @@ export interface Framing {
 export interface Camera {
   center: Coordinates;
   zoom: number;
+  /** While it is true, `center` is where the movement began. */
+  isMoving: boolean;
 }
 
 export function framePoints(points: Coordinates[], maxZoom: number): Framing {
@@ -36,4 +40,10 @@ export function framePoints(points: Coordinates[], maxZoom: number): Framing {
     ],
     maxZoom,
   };
+}
+
+/** Several exact pins are framed closer, so that those of one town do not start as one cluster. */
+export function framePins(pins: Pin[]): Framing {
+  const exactPinCount = pins.filter((pin) => !pin.isApproximate).length;
+  return framePoints(pins, exactPinCount > 1 ? NEIGHBORHOOD_ZOOM : TOWN_ZOOM);
 }

@@ -13,7 +13,7 @@ import { createTestContext, type TestContext } from '@test/test-context';
 import type { AppJob } from '../app-job';
 import { deleteVenue, editVenue, getVenue } from '../venues';
 import { startGeocodingJob } from './geocoding-job';
-import { listMapVenues, setManualPin, setVenueLocation } from './venue-locations';
+import { listMapVenues, setManualPin, revertVenueLocation } from './venue-locations';
 
 const ADDRESS = '100 Pecan St, Austin';
 const DENVER = { latitude: 39.7392, longitude: -104.9903 };
@@ -224,6 +224,15 @@ describe('a 7 PM gig that was booked before its venue was located', () => {
     expect((await reloadBooking(context, booking)).startsAtMs).toBe(Date.parse('2027-06-19T19:00:00-06:00'));
   });
 
+  test('returns to the phone’s time zone when a manual pin is undone', async () => {
+    const { venue, booking } = await addUnlocatedBooking();
+    await setManualPin(context, venue.id, DENVER);
+
+    await revertVenueLocation(context, venue.id, UNKNOWN_LOCATION);
+
+    expect((await reloadBooking(context, booking)).startsAtMs).toBe(booking.startsAtMs);
+  });
+
   test('is unaffected by the location of another venue', async () => {
     const { booking } = await addUnlocatedBooking();
 
@@ -259,7 +268,7 @@ describe('a manual pin', () => {
   test('gives way to the address when it is removed', async () => {
     const venue = await addPinnedVenue();
 
-    await setVenueLocation(context, venue.id, UNKNOWN_LOCATION);
+    await revertVenueLocation(context, venue.id, UNKNOWN_LOCATION);
 
     expect(await reloadVenueAfter(venue)).toMatchObject(AUSTIN);
   });

@@ -16,12 +16,8 @@ export function listMapVenues({ database }: ServiceContext) {
   return database.runQuery(selectMapVenues);
 }
 
-/** Also moves the venue's bookings to `location.timeZone`, keeping their wall-clock times. */
-export async function writeVenueLocation(db: Db, venueId: string, location: VenueLocation) {
-  await updateVenue(db, venueId, location);
-  const { timeZone } = location;
-  if (timeZone === null) return;
-
+/** Keeps the bookings' wall-clock times. */
+async function applyTimeZone(db: Db, venueId: string, timeZone: string) {
   const bookings = await selectBookingDetails(
     db,
     matchAll(matchVenue(venueId), matchOtherTimeZone(timeZone)),
@@ -32,8 +28,22 @@ export async function writeVenueLocation(db: Db, venueId: string, location: Venu
   );
 }
 
-export function setVenueLocation({ database }: ServiceContext, venueId: string, location: VenueLocation) {
-  return database.runTransaction((db) => writeVenueLocation(db, venueId, location));
+/** Also moves the venue's bookings to `location.timeZone`, when it is known. */
+export async function writeVenueLocation(db: Db, venueId: string, location: VenueLocation) {
+  await updateVenue(db, venueId, location);
+  if (location.timeZone !== null) await applyTimeZone(db, venueId, location.timeZone);
+}
+
+/** Removes or undoes a manual pin. Without a zone in `location`, the bookings return to the phone's. */
+export function revertVenueLocation(
+  { database, ports }: ServiceContext,
+  venueId: string,
+  location: VenueLocation,
+) {
+  return database.runTransaction(async (db) => {
+    await updateVenue(db, venueId, location);
+    await applyTimeZone(db, venueId, location.timeZone ?? ports.device.getTimeZone());
+  });
 }
 
 export function setManualPin({ database, ports }: ServiceContext, venueId: string, point: Coordinates) {

@@ -13,6 +13,7 @@ import type { Pin } from '@/lib/map/pins';
 import { applyFraming, createMap, type TileLoaders } from './create-map';
 import { MapControls } from './MapControls';
 import { PinLayer } from './PinLayer';
+import { StreetNotice } from './StreetNotice';
 import { useMapEvent } from './use-map-event';
 
 export interface MapPageProps extends TileLoaders {
@@ -27,9 +28,9 @@ export interface MapPageProps extends TileLoaders {
   dom?: DOMProps;
 }
 
-function readCamera(map: MapLibreMap): Camera {
+function readCamera(map: MapLibreMap, isMoving: boolean): Camera {
   const { lat, lng } = map.getCenter();
-  return { center: { latitude: lat, longitude: lng }, zoom: map.getZoom() };
+  return { center: { latitude: lat, longitude: lng }, zoom: map.getZoom(), isMoving };
 }
 
 /** The web page inside the map's WebView. Everything in this directory runs there. */
@@ -50,18 +51,20 @@ export default function MapPage(props: MapPageProps) {
     return () => void loading?.then((loadedMap) => loadedMap?.remove());
   }, []);
 
+  useMapEvent(map, 'movestart', ({ target }) => onCameraChange?.(readCamera(target, true)));
+  useMapEvent(map, 'moveend', ({ target }) => onCameraChange?.(readCamera(target, false)));
+  useMapEvent(map, 'click', ({ target, lngLat }) => onCameraChange && target.panTo(lngLat));
+
   // The bridge copies the props on every render, so the framing is compared by value.
   const framingJson = JSON.stringify(framing);
   useEffect(() => {
     if (map) applyFraming(map, JSON.parse(framingJson));
   }, [map, framingJson]);
 
-  useMapEvent(map, 'moveend', ({ target }) => onCameraChange?.(readCamera(target)));
-  useMapEvent(map, 'click', ({ target, lngLat }) => onCameraChange && target.panTo(lngLat));
-
   return (
     <div className="map-page">
       <div ref={containerRef} className="map-container" />
+      {map && <StreetNotice map={map} />}
       {map && onOpenVenues && <PinLayer map={map} pins={pins} onOpenVenues={onOpenVenues} />}
       {map && (
         <MapControls map={map} onFitVenues={pins.length > 0 ? () => applyFraming(map, framing) : undefined} />

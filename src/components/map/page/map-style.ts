@@ -83,7 +83,7 @@ const LAYERS: LayerSpecification[] = [
     paint: {
       'circle-color': mapColors.townGlow,
       'circle-blur': 1,
-      'circle-opacity': interpolateByZoom(1, 11, 0.3, 14, 0),
+      'circle-opacity': interpolateByZoom(1, 8, 0.3, 11, 0.2, 14, 0),
       'circle-radius': interpolateByZoom(2, 2, ['*', POPULATION_ROOT, 0.007], 11, [
         '*',
         POPULATION_ROOT,
@@ -150,7 +150,7 @@ const LAYERS: LayerSpecification[] = [
       'text-font': [fontFamilies.semibold],
       'text-size': mapFontSizes.venue,
       'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-      'text-radial-offset': 1.75,
+      'text-radial-offset': 1.85,
       'text-padding': 0,
       'text-justify': 'auto',
     },
@@ -160,7 +160,12 @@ const LAYERS: LayerSpecification[] = [
     id: 'marker-areas',
     type: 'symbol',
     source: MARKER_SOURCE_ID,
-    layout: { 'icon-image': MARKER_IMAGE_ID, 'icon-allow-overlap': true, 'icon-padding': 0 },
+    layout: {
+      'icon-image': MARKER_IMAGE_ID,
+      'icon-allow-overlap': true,
+      'icon-size': 0.8,
+      'icon-padding': 0,
+    },
   },
 ];
 
