@@ -1,9 +1,10 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
-import type { BookingCondition } from './booking-conditions';
+import { type BookingCondition, matchUpcoming } from './booking-conditions';
 import type { Db } from './database';
 import { bookings } from './schema/bookings';
 import { bookingSetlists } from './schema/setlists';
+import { venues } from './schema/venues';
 
 export function matchBookingsWithSetlist(db: Db, setlistId: string): BookingCondition {
   const bookingIds = db
@@ -11,6 +12,23 @@ export function matchBookingsWithSetlist(db: Db, setlistId: string): BookingCond
     .from(bookingSetlists)
     .where(eq(bookingSetlists.setlistId, setlistId));
   return inArray(bookings.id, bookingIds);
+}
+
+/** Returns the upcoming bookings that use one of `setlistIds`, soonest first. */
+export function selectUpcomingSetlistBookings(db: Db, setlistIds: string[], nowMs: number) {
+  return db
+    .select({
+      setlistId: bookingSetlists.setlistId,
+      date: bookings.date,
+      startTime: bookings.startTime,
+      title: bookings.title,
+      venueName: venues.name,
+    })
+    .from(bookingSetlists)
+    .innerJoin(bookings, eq(bookings.id, bookingSetlists.bookingId))
+    .innerJoin(venues, eq(venues.id, bookings.venueId))
+    .where(and(inArray(bookingSetlists.setlistId, setlistIds), matchUpcoming(nowMs)))
+    .orderBy(bookings.startsAtMs);
 }
 
 export async function selectBookingSetlistId(db: Db, bookingId: string): Promise<string | null> {

@@ -127,6 +127,7 @@ describe('title and artist', () => {
     ['Jolene - ', 'Jolene', null],
     ['1914–1918', '1914–1918', null],
     ['John 3:16 - Keith Urban', 'John 3:16', 'Keith Urban'],
+    ['"John 3:16"', 'John 3:16', null],
     ['Dammit - blink-182', 'Dammit', 'blink-182'],
     ['\u200fهيا بنا - فيروز', 'هيا بنا', 'فيروز'],
     ['「上を向いて歩こう」 - 坂本九', '上を向いて歩こう', '坂本九'],
@@ -153,6 +154,8 @@ describe('annotations', () => {
 
   test.each([
     'Misty (Eb) - Garner 3:45',
+    'Misty - Garner - 3:45 - Eb',
+    'Misty\tGarner\tEb\t3:45',
     'Misty - Garner [Eb] (3:45)',
     'Misty (3:45) - Garner (in Eb)',
     'Misty - Garner 3:45 (key: Eb)',
@@ -180,6 +183,7 @@ describe('headings', () => {
     ['- Set 2 -', 'Set 2'],
     ['Set 2\t\t', 'Set 2'],
     ['Break (15 min)', null],
+    ['15 minute break', null],
     ['--- intermission ---', null],
   ])('%j starts the section %j', (line, name) => {
     expect(parseOutline(`Misty\n${line}\nCaravan`)).toEqual([
@@ -191,6 +195,7 @@ describe('headings', () => {
   test.each([
     ['1. Ceremony', 'Ceremony'],
     ['- Encore', 'Encore'],
+    ['2. Intermission', 'Intermission'],
     ['Dancing Queen', 'Dancing Queen'],
     ['Set Adrift', 'Set Adrift'],
   ])('%j is a song', (line, title) => {

@@ -41,6 +41,8 @@ const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Control, zero-width and direction characters. The joiners U+200C and U+200D are part of spelling. */
 const INVISIBLE_CHARACTERS =
   /[^\P{Cc}\t]|[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/gu;
+/** A ruler or a row of leader dots, of which three characters are kept. */
+const LONG_SYMBOL_RUN = /([\p{Pd}=_*~.─━═])\1{3,}/gu;
 const RULE_OR_CODE_FENCE = /^```|^[\s\p{Pd}=_*~#.•·─━═|:]*$/u;
 
 function createLengthError(lineNumber: number): UserError {
@@ -58,6 +60,7 @@ function cleanLine(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[^\S\t]+/g, ' ')
+    .replace(LONG_SYMBOL_RUN, '$1$1$1')
     .normalize('NFC');
 }
 
@@ -89,7 +92,6 @@ function groupLinesByHeading(lines: Line[]): LineGroup[] {
       if (!columns && group.lines.length <= MAX_CAPTION_LINE_COUNT) group.lines = [];
       columns = headerColumns;
     } else if (heading) {
-      assertNameLength(heading.name, line);
       group = { name: heading.name, lines: heading.songText ? [{ ...line, text: heading.songText }] : [] };
       groups.push(group);
     } else {

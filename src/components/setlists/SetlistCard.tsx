@@ -1,9 +1,13 @@
+import { useNavigation } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { formatTotals, type SetlistSummary } from '@/lib/setlists/setlist';
-import { duplicateSetlist } from '@/services/setlists/setlists';
+import { getBookingName } from '@/lib/booking';
+import { formatBookingDay } from '@/lib/date-format';
+import { formatTotals } from '@/lib/setlists/setlist';
+import { duplicateSetlist, type ListedSetlist } from '@/services/setlists/setlists';
 import { useAction } from '@/state/actions';
 import { openSetlist } from '@/state/setlists';
+import { useToday } from '@/state/settings';
 import { showToast } from '@/state/toast';
 import { spacing } from '@/theme';
 
@@ -16,11 +20,16 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 interface SetlistCardProps {
-  setlist: SetlistSummary;
+  setlist: ListedSetlist;
 }
 
 export function SetlistCard({ setlist }: SetlistCardProps) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { nextBooking } = setlist;
   const [createCopy] = useAction(async (context) => {
+    // The list stays tappable while the copy animates in.
+    if (!navigation.isFocused()) return;
     const copy = await duplicateSetlist(context, setlist.id);
     playSuccessHaptic();
     openSetlist(copy.id);
@@ -36,6 +45,11 @@ export function SetlistCard({ setlist }: SetlistCardProps) {
             {setlist.name}
           </Text>
           <Text variant="caption">{formatTotals(setlist)}</Text>
+          {nextBooking && (
+            <Text variant="captionStrong" color="date" numberOfLines={1}>
+              {formatBookingDay(nextBooking, today)} · {getBookingName(nextBooking)}
+            </Text>
+          )}
         </Column>
       </Touchable>
       <IconButton icon="copy" label={`Duplicate ${setlist.name}`} variant="plain" onPress={createCopy} />

@@ -84,7 +84,7 @@ export function SongList({ selectedIds, onSelect, setlistId }: SongListProps) {
   return (
     <PagedList
       isGrouped
-      query={useSongs(libraryCount > 0 ? filter : DEFAULT_SONG_FILTER, setlistId)}
+      query={useSongs(filter, setlistId)}
       header={
         libraryCount > 0 && (
           <>

@@ -45,7 +45,8 @@ const MUSICAL_KEY = /^([a-g])\s*(?:(#|♯|sharp)|(b|♭|flat))?\s*(?:(m|min|mino
 function normalizeMusicalKey(text: string): string {
   const [, note, sharp, flat, minor] = MUSICAL_KEY.exec(text) ?? [];
   if (!note) return text;
-  return `${note.toUpperCase()}${sharp ? '#' : ''}${flat ? 'b' : ''}${minor ? 'm' : ''}`;
+  const isMinor = minor !== undefined && minor !== 'M';
+  return `${note.toUpperCase()}${sharp ? '#' : ''}${flat ? 'b' : ''}${isMinor ? 'm' : ''}`;
 }
 
 export const keyField = optionalNameField

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { HOUR_MS } from '@/lib/calendar-date';
+import { FIRST_PAGE } from '@/lib/page';
 import { calculateTotals, formatTotals, getEntries, type Setlist } from '@/lib/setlists/setlist';
 import { buildSetlistText } from '@/lib/setlists/setlist-documents';
 import { compareWithSlot } from '@/lib/setlists/slot-fit';
@@ -13,7 +14,7 @@ import { createTestContext } from '@test/test-context';
 
 import { getBookingSetlist, setBookingSetlist } from './booking-setlists';
 import { importPastedList } from './paste-import';
-import { createSetlist, deleteSetlist, duplicateSetlist } from './setlists';
+import { createSetlist, deleteSetlist, duplicateSetlist, listSetlists } from './setlists';
 import { printSetlist } from './share-setlist';
 import { shareBookingWithBand } from '../bookings/tell-band';
 import { getSongCount } from '../songs/songs';
@@ -164,6 +165,17 @@ describe('a gig’s setlist', () => {
     await shareBookingWithBand(context, booking);
 
     expect(context.ports.externalApps.sharedTexts[0]).toContain('Set 1:\n1. Misty\n2. Shout');
+  });
+
+  test('is listed with its next gig', async () => {
+    const context = await createTestContext();
+    const setlist = await addSetlist(context);
+    for (const date of ['2027-05-01', '2027-08-01', '2027-07-01'])
+      await setBookingSetlist(context, (await addBooking(context, { date })).id, setlist.id);
+
+    expect(await listSetlists(context, '', FIRST_PAGE)).toMatchObject([
+      { nextBooking: { date: '2027-07-01' } },
+    ]);
   });
 
   test('is detached when it is deleted', async () => {

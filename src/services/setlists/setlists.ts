@@ -1,3 +1,4 @@
+import { selectUpcomingSetlistBookings } from '@/db/booking-setlists';
 import type { Db } from '@/db/database';
 import {
   deleteSetlistRow,
@@ -16,8 +17,18 @@ import { assertFeature } from '../access';
 import type { ServiceContext } from '../context';
 import { writeBookingSetlist } from './booking-setlists';
 
-export function listSetlists({ database }: ServiceContext, searchText: string, page: Page) {
-  return database.runQuery((db) => selectSetlistSummaries(db, matchSetlistName(searchText), page));
+export type ListedSetlist = Awaited<ReturnType<typeof listSetlists>>[number];
+
+export function listSetlists({ database, ports }: ServiceContext, searchText: string, page: Page) {
+  return database.runQuery(async (db) => {
+    const setlists = await selectSetlistSummaries(db, matchSetlistName(searchText), page);
+    const setlistIds = setlists.map(({ id }) => id);
+    const bookings = await selectUpcomingSetlistBookings(db, setlistIds, ports.device.getNowMs());
+    return setlists.map((setlist) => ({
+      ...setlist,
+      nextBooking: bookings.find((booking) => booking.setlistId === setlist.id),
+    }));
+  });
 }
 
 export function getSetlist({ database }: ServiceContext, id: string) {

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     minHeight: SONG_ROW_MIN_HEIGHT,
     paddingVertical: spacing.sm,
   },
-  titles: { columnGap: spacing.md },
+  titles: { columnGap: spacing.md, paddingRight: spacing.xs },
 });

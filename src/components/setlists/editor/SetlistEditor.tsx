@@ -7,21 +7,20 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { calculateTotals, formatTotals, getEntries, type Setlist } from '@/lib/setlists/setlist';
+import { getEntries, type Setlist } from '@/lib/setlists/setlist';
 import { useAction } from '@/state/actions';
 import { spacing } from '@/theme';
 
 import { Button } from '../../Button';
-import { Column, Row } from '../../Flex';
-import { RecordTitle } from '../../screen/RecordTitle';
+import { Column } from '../../Flex';
 import { Screen } from '../../screen/Screen';
 import { ScreenHeader } from '../../screen/ScreenHeader';
 import { useBodyPadding } from '../../screen/use-body-padding';
 import { SONG_ROW_MIN_HEIGHT } from '../../songs/SongRow';
-import { startStageMode } from '../../stage/start-stage-mode';
 import { TextButton } from '../../TextButton';
 import { SelectionHeader } from '../SelectionHeader';
 import { AddSongField } from './AddSongField';
+import { EditorTitle } from './EditorTitle';
 import { EntrySelectionButtons } from './EntrySelectionButtons';
 import { showAddSectionMenu } from './section-menus';
 import { SetlistBookings } from './SetlistBookings';
@@ -47,7 +46,6 @@ export function SetlistEditor({ setlist }: SetlistEditorProps) {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const [rowLimit, setRowLimit] = useState(calculateRowLimit(0, windowHeight));
   const [titleHeight, setTitleHeight] = useState(0);
-  const [openStage] = useAction((context) => startStageMode(context, setlist));
   const [addSection] = useAction((context) => showAddSectionMenu(context, setlist));
   const entries = getEntries(setlist.sections);
 
@@ -87,17 +85,10 @@ export function SetlistEditor({ setlist }: SetlistEditorProps) {
         // The minimum height lets the title scroll away, which makes room for suggestions above the keyboard.
         contentContainerStyle={[useBodyPadding(), { minHeight: windowHeight }]}
       >
-        <Row
-          isWrapping
-          gap="sm"
+        <EditorTitle
+          setlist={setlist}
           onLayout={({ nativeEvent }) => setTitleHeight(nativeEvent.layout.height)}
-          style={styles.titleRow}
-        >
-          <Column style={styles.title}>
-            <RecordTitle title={setlist.name} subtitle={formatTotals(calculateTotals(entries))} />
-          </Column>
-          {entries.length > 0 && <Button label="Stage" icon="play" isCompact onPress={openStage} />}
-        </Row>
+        />
         <AddSongField setlist={setlist} onFocus={() => scrollRef.current?.scrollTo({ y: titleHeight })} />
         <SortableRows
           setlist={setlist}
@@ -118,7 +109,5 @@ export function SetlistEditor({ setlist }: SetlistEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { paddingBottom: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1 },
   end: { paddingTop: spacing.md },
 });

@@ -52,5 +52,5 @@ export function PasteTextForm({ form }: PasteTextFormProps) {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 220 },
+  input: { minHeight: 180 },
 });

@@ -5,6 +5,9 @@ interface Heading {
   songText?: string;
 }
 
+/** Also bounds the backtracking of the patterns below. */
+const MAX_HEADING_LENGTH = 120;
+
 const COUNT = String.raw`(?:#? ?\d{1,2}| (?:one|two|three|four|five|six|[ivx]{1,4}|[a-d]))`;
 const ORDINAL = String.raw`(?:\d(?:st|nd|rd|th)|first|second|third|fourth|fifth|last|final|main|opening|acoustic|electric|dinner|dance|late)`;
 const SET_NAME = `set ?${COUNT}|${ORDINAL} set`;
@@ -21,7 +24,7 @@ const USUAL_NAME = new RegExp(
 const DESCRIBED_SET = new RegExp(String.raw`^(?:${SET_NAME}) ?[:(–—-]`, 'i');
 const ENCORE_WITH_SONG = new RegExp(String.raw`^(${ENCORE_NAME}) ?:\s*(.+)$`, 'i');
 const BREAK = new RegExp(
-  `^${TIMING}(?:(?:set ?)?break|intermission|interval|set ?list)(?: ?[(–—-]${TIMING})?$`,
+  String.raw`^(?:\d+[ -]?min(?:ute)?s? )?(?:(?:set ?)?break|intermission|interval|set ?list)(?: ?[(–—-]${TIMING})?$`,
   'i',
 );
 
@@ -32,10 +35,10 @@ const DECORATIONS = [
   /^={2,} ?([^= ].*)$/,
   /^[*_]{2,} ?([^*_]+?) ?[*_]{2,}$/,
   /^[[【] ?([^[\]【】]{2,}?) ?[\]】]$/,
-  /^(.+?) ?[:：]$/,
+  /^(?!\d+[.)])(.*[^:： ]) ?[:：]+$/,
 ];
 /** Symbols that mark a heading only around a usual name, because they also surround songs. */
-const SYMMETRIC_SYMBOLS = /^([^\p{L}\p{N}\s"']+) ?(.+?) ?\1$/u;
+const SYMMETRIC_SYMBOLS = /^([^\p{L}\p{N}\s"']{1,8}) ?(.+?) ?\1$/u;
 
 function removeDecorations(text: string): string {
   const name = DECORATIONS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
@@ -44,6 +47,7 @@ function removeDecorations(text: string): string {
 
 /** Returns null when `line` is not a heading. A numbered or bulleted "Encore" is a song. */
 export function parseHeading(line: string): Heading | null {
+  if (line.length > MAX_HEADING_LENGTH) return null;
   const text = removeDecorations(line);
   const bareText = SYMMETRIC_SYMBOLS.exec(text)?.[2] ?? text;
   if (BREAK.test(bareText)) return { name: null };

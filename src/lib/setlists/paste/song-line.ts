@@ -14,8 +14,12 @@ const TRAILING_DURATIONS = [
   /[\s\p{Pd},|]~?(\d[\d:]*:\d\d|\d+ ?mins?|\d+m ?\d\ds)$/iu,
 ];
 
-/** "(key of 8A)", "(in G)", "(F#m)" and "[Bb]". */
-const TRAILING_KEYS = [/\s[([]key(?: of|:) ([^()[\]]{1,12})[)\]]$/i, /\s[([](?:in )?([A-G][#b♯♭]?m?)[)\]]$/];
+/** "(key of 8A)", "(in G)", "(F#m)", "[Bb]" and "- Am". */
+const TRAILING_KEYS = [
+  /\s[([]key(?: of|:) ([^()[\]]{1,12})[)\]]$/i,
+  /\s[([](?:in )?([A-G][#b♯♭]?m?)[)\]]$/,
+  /(?: \p{Pd} |\t)([A-G][#b♯♭]?m?)$/u,
+];
 
 const TRAILING_EMOJI = /\s[\s\p{Extended_Pictographic}\p{Emoji_Modifier}✓\u200d\ufe0f]+$/u;
 const TRAILING_SEPARATOR = /(?:\s[\p{Pd}−|·]+|[,;])?\s*$/u;
@@ -27,11 +31,12 @@ const SEPARATORS = [/ (?:[\p{Pd}−]+|\|) /u, / [\p{Pd}−]+(?=\p{L})|[\p{Pd}−
 const VERSION_NOTE = /\b(?:live|remaster(?:ed)?|version|(?:re)?mix|edit|acoustic|reprise|mono|part|pt)\b/i;
 
 const QUOTED_TITLE_AND_ARTIST = /^["“„«]([^"“”«»]+)["”“»],? (?:by|\p{Pd}) (.+)$/iu;
-const WRAPPED_NAME = /^["“„«「]([^"“”«»「」]+)["”“»」]$|^[*_]{1,2}([^*_]+)[*_]{1,2}$/;
+const QUOTED_TEXT = /^["“„«「]([^"“”«»「」]+)["”“»」]$/;
+const EMPHASIZED_TEXT = /^[*_]{1,2}([^*_]+)[*_]{1,2}$/;
 
 /** Removes the quotes or Markdown emphasis around a whole name. */
 export function unwrapName(text: string): string {
-  return text.trim().replace(WRAPPED_NAME, '$1$2').trim();
+  return text.trim().replace(EMPHASIZED_TEXT, '$1').replace(QUOTED_TEXT, '$1').trim();
 }
 
 /** Splits `text` at the first of `patterns` that matches after its start. */
@@ -75,7 +80,7 @@ function splitTitleAndArtist(text: string): string[] {
 /** Parses a line that has no list marker. Of tab-separated cells, the first two are the title and artist. */
 export function parseSongLine(line: string): ParsedSong {
   const whole = splitAnnotations(
-    unwrapName(line.replace(TRAILING_EMOJI, '').replace(TRAILING_SEPARATOR, '')),
+    line.replace(TRAILING_EMOJI, '').replace(TRAILING_SEPARATOR, '').replace(EMPHASIZED_TEXT, '$1'),
   );
   const [firstCell = '', ...otherCells] = whole.text.split(/ ?\t\s*(?:\p{Pd}\s+)?/u);
   const durationCell = otherCells.find((cell) => /^[\d:]+:\d\d$/.test(cell));
