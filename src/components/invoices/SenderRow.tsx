@@ -23,7 +23,7 @@ export function SenderRow() {
         icon="user"
         iconColor="person"
         title={name}
-        subtitle="Your details and how to pay you"
+        subtitle="Your invoice details"
         onPress={openSenderForm}
       />
     </RowGroup>

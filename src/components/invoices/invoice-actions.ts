@@ -18,7 +18,7 @@ import { showToast } from '@/state/toast';
 import { askPaymentDetails } from '../money/mark-paid';
 import { showConfirmation, showMenu } from '../overlays/prompts';
 
-/** An invoice cannot go out without the performer's name, so the form for it opens in its place. */
+/** An invoice cannot be sent without the performer's name. */
 function isSenderMissing({ settingsStore }: ServiceContext): boolean {
   return settingsStore.getState().invoiceSender.name === '';
 }

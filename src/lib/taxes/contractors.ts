@@ -11,7 +11,7 @@ const EARLY_THRESHOLD_CENTS = 60_000;
 const RAISED_THRESHOLD_CENTS = 200_000;
 const RAISED_THRESHOLD_YEAR = 2026;
 
-export interface ContractorThreshold {
+interface ContractorThreshold {
   amountCents: number;
   /** The threshold is indexed to inflation after 2026, so the default of a later year may be out of date. */
   needsConfirmation: boolean;

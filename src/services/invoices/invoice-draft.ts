@@ -56,7 +56,8 @@ async function loadNewInput(
     billToAddress: previousInvoice?.billToAddress ?? billedVenue?.address ?? '',
     description: previousInvoice?.description ?? (booking.title || 'Live performance'),
     depositCents,
-    extraLines: voidedInvoice?.extraLines ?? [],
+    // Lines that are already in the books are not billed again.
+    extraLines: voidedInvoice?.entryCents === 0 ? voidedInvoice.extraLines : [],
     note: voidedInvoice?.note ?? '',
   };
 }

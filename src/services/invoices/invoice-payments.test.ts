@@ -11,7 +11,7 @@ import { addInvoice, addSentInvoice, reloadInvoice } from '@test/invoice-factori
 import { createTestContext, type TestContext } from '@test/test-context';
 
 import { loadInvoiceReminders } from './invoice-reminders';
-import { markInvoicePaid, markInvoiceUnpaid, voidInvoice } from './invoice-status';
+import { markInvoicePaid, markInvoiceSent, markInvoiceUnpaid, voidInvoice } from './invoice-status';
 import { deleteInvoice } from './save-invoice';
 import { setBookingStatus } from '../bookings/booking-status';
 import { deleteBookingPayment, writeOffBalance } from '../money/booking-payments';
@@ -243,6 +243,24 @@ describe('a second invoice', () => {
     await addSentInvoice(context, booking, { extraLines: [{ description: 'Overtime', amountCents: 8_000 }] });
 
     expect(await listRemindedCents(context)).toEqual([8_000]);
+  });
+
+  test('a draft cannot be sent after the first invoice has reopened', async () => {
+    const { context, booking, invoice } = await createInvoicedGig();
+    await markInvoicePaid(context, invoice.id, BY_CHECK);
+    const draft = await addInvoice(context, booking, WITH_TRAVEL);
+    await markInvoiceUnpaid(context, invoice.id);
+
+    await expect(markInvoiceSent(context, draft.id)).rejects.toThrow('INV-0001 is already out');
+  });
+
+  test('a replacement leaves out the extra lines that are already in the books', async () => {
+    const { context, booking, invoice } = await createInvoicedGig(WITH_TRAVEL);
+    await markInvoicePaid(context, invoice.id, BY_CHECK);
+    await deleteBookingPayment(context, (await reloadBooking(context, booking)).payments.at(-1)!);
+    await voidInvoice(context, invoice.id);
+
+    expect((await addInvoice(context, booking)).openCents).toBe(35_000);
   });
 
   test('when the first invoice reopens, the two never ask for the same money', async () => {

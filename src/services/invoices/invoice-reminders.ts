@@ -5,7 +5,7 @@ import type { InvoiceView } from '@/lib/invoices/invoice-state';
 import type { ServiceContext } from '../context';
 import { loadUnpaidInvoices } from './invoice-views';
 
-export interface InvoiceReminder {
+interface InvoiceReminder {
   kind: 'unsentInvoice' | 'overdueInvoice';
   /** The first day on which the reminder applies. It can be past or future. */
   date: CalendarDate;

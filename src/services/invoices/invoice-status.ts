@@ -1,5 +1,5 @@
 import type { Db } from '@/db/database';
-import { upsertInvoices } from '@/db/invoices';
+import { matchBookingInvoices, upsertInvoices } from '@/db/invoices';
 import { deleteMoneyEntryRows, upsertMoneyEntries } from '@/db/money-entries';
 import type { CalendarDate } from '@/lib/calendar-date';
 import { UserError } from '@/lib/errors';
@@ -11,8 +11,9 @@ import type { Payment } from '@/lib/payment';
 
 import { assertFeature } from '../access';
 import type { ServiceContext } from '../context';
+import { loadInvoiceView, loadInvoiceViews } from './invoice-views';
+import { assertNotAwaitingPayment } from './save-invoice';
 import { removeBookingPayment, writeBookingPayment } from '../money/booking-payments';
-import { loadInvoiceView } from './invoice-views';
 
 /** Saves the fields that `applyChange` returns, if the invoice is in one of `allowedStates`. */
 async function changeInvoice(
@@ -32,10 +33,15 @@ async function changeInvoice(
 }
 
 export function markInvoiceSent(context: ServiceContext, id: string) {
-  return changeInvoice(context, id, ['draft'], (invoice) => ({
-    status: 'sent',
-    snapshot: getInvoiceSnapshot(invoice, context.settingsStore.getState().invoiceSender),
-  }));
+  return changeInvoice(context, id, ['draft'], async (invoice, db) => {
+    // An earlier invoice can have reopened since this draft was saved.
+    const bookingInvoices = await loadInvoiceViews(context, db, matchBookingInvoices(invoice.bookingId));
+    bookingInvoices.forEach(assertNotAwaitingPayment);
+    return {
+      status: 'sent',
+      snapshot: getInvoiceSnapshot(invoice, context.settingsStore.getState().invoiceSender),
+    };
+  });
 }
 
 /** Undoes `markInvoiceSent`. An invoice that was sent with nothing open is already in the state `paid`. */

@@ -3,7 +3,7 @@ import { deleteInvoiceRow, insertInvoiceNumber, isInvoiceNumberUsed, upsertInvoi
 import type { Booking } from '@/lib/booking';
 import { requireRecord, UserError } from '@/lib/errors';
 import type { InvoiceInput } from '@/lib/invoices/invoice-form';
-import { isAwaitingPayment } from '@/lib/invoices/invoice-state';
+import { type InvoiceView, isAwaitingPayment } from '@/lib/invoices/invoice-state';
 
 import { assertFeature } from '../access';
 import type { ServiceContext } from '../context';
@@ -13,11 +13,16 @@ export function assertNotCancelled({ status }: Booking) {
   if (status === 'cancelled') throw new UserError('This gig is cancelled, so nothing is owed for it.');
 }
 
+/** Guards a new invoice against `otherInvoice` of the same booking. */
+export function assertNotAwaitingPayment(otherInvoice: InvoiceView) {
+  if (isAwaitingPayment(otherInvoice)) {
+    throw new UserError(`${otherInvoice.number} is already out for this gig. Void it to write a new one.`);
+  }
+}
+
 function assertBillable({ booking, openInvoice }: InvoiceDraft, input: InvoiceInput) {
   assertNotCancelled(booking);
-  if (openInvoice && isAwaitingPayment(openInvoice)) {
-    throw new UserError(`${openInvoice.number} is already out for this gig. Void it to write a new one.`);
-  }
+  if (openInvoice) assertNotAwaitingPayment(openInvoice);
   if (booking.payCents === 0 && input.extraLines.length === 0) {
     throw new UserError('There’s nothing to bill yet. Set the gig’s pay, or add a line.');
   }

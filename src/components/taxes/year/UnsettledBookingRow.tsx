@@ -1,5 +1,6 @@
 import { type BookingDetail, getBookingName } from '@/lib/booking';
 import { calculateBookingTotals } from '@/lib/booking-totals';
+import { getEarlierDate } from '@/lib/calendar-date';
 import { formatShortDate } from '@/lib/date-format';
 import { joinParts } from '@/lib/text';
 import { useAction } from '@/state/actions';
@@ -19,7 +20,8 @@ export function UnsettledBookingRow({ booking }: UnsettledBookingRowProps) {
   const { formatAmount } = useFormatter();
   const today = useToday();
   const name = getBookingName(booking);
-  const { id, date } = booking;
+  const { id } = booking;
+  const date = getEarlierDate(booking.date, today);
   const { balanceCents, owedToBandCents } = calculateBookingTotals(booking, useMileageRates());
 
   const [markBalancePaid] = useAction((context) =>
@@ -40,7 +42,7 @@ export function UnsettledBookingRow({ booking }: UnsettledBookingRowProps) {
       <ListRow
         key={label}
         title={`${formatAmount(amountCents)} ${label}`}
-        subtitle={joinParts([formatShortDate(date, today), name])}
+        subtitle={joinParts([formatShortDate(booking.date, today), name])}
         onPress={() => openBooking(id)}
         trailing={
           <Button
