@@ -14,12 +14,12 @@ import type { ServiceContext } from '@/services/context';
 import { addEntry } from '../factories';
 
 /** Adds an expense with a photo, and returns the photo's id. */
-export async function addReceipt(context: ServiceContext): Promise<string> {
+export async function addReceipt(context: ServiceContext, photoSizeBytes = 2_000): Promise<string> {
   const receiptPhotoId = randomUUID();
   const entryId = await addEntry(context);
   await context.ports.photoFiles.writeFile(
     getPhotoFileName(receiptPhotoId),
-    new Uint8Array(randomBytes(2_000)),
+    new Uint8Array(randomBytes(photoSizeBytes)),
   );
   await context.database.runTransaction(async (db) => {
     await db.update(moneyEntries).set({ receiptPhotoId }).where(eq(moneyEntries.id, entryId));

@@ -15,7 +15,7 @@ export interface FakeRequest {
 }
 
 /** The default status is 200 with a body, and 204 without one. */
-export interface FakeReply {
+interface FakeReply {
   status?: number;
   json?: unknown;
   bytes?: Uint8Array;

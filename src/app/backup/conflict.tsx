@@ -10,7 +10,7 @@ import { runBackupNow } from '@/services/backup/manage-backup';
 import { useAction } from '@/state/actions';
 import { useOwnBackup } from '@/state/backup';
 
-const TITLE = 'Choose what to keep';
+const TITLE = 'Which to keep?';
 
 export default function BackupConflictScreen() {
   const { data: backup, isFetching, isError, refetch } = useOwnBackup();

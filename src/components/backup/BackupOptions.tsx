@@ -5,6 +5,7 @@ import { type BackupStatus, hasRecoveryCode } from '@/lib/backup/backup-status';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { SectionHeader } from '../SectionHeader';
+import { BackupBenefits } from './BackupBenefits';
 import { SettingSwitchRow } from '../settings/SettingSwitchRow';
 
 interface BackupOptionsProps {
@@ -14,6 +15,7 @@ interface BackupOptionsProps {
 export function BackupOptions({ status }: BackupOptionsProps) {
   return (
     <>
+      {!status.isUnlocked && <BackupBenefits />}
       {status.isUnlocked && (
         <RowGroup>
           <SettingSwitchRow

@@ -38,6 +38,7 @@ export function CountComparison({ backupCounts, phoneCounts }: CountComparisonPr
           key={label}
           accessible
           role="group"
+          tabIndex={0}
           aria-label={`${label}: ${backupCount} in the backup, ${phoneCount} on this phone`}
           style={styles.row}
         >
@@ -65,5 +66,5 @@ export function CountComparison({ backupCounts, phoneCounts }: CountComparisonPr
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs },
   label: { flex: 1 },
-  count: { width: '30%', textAlign: 'right' },
+  count: { width: '31%', textAlign: 'right' },
 });

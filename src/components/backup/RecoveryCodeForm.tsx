@@ -45,7 +45,7 @@ export function RecoveryCodeForm({ onFound }: RecoveryCodeFormProps) {
     >
       <ScrollBody>
         <Text variant="subtitle" role="heading">
-          Pick up where you left off
+          Bring it all back
         </Text>
         <Text color="textSecondary">
           Enter the code you saved. You’ll see what’s in the backup before anything changes.

@@ -22,11 +22,11 @@ export function SnapshotPreview({ title, backup, description, isConflict, onChoo
   const { data: preview, isFetching, isError, refetch } = useSnapshotPreview(backup, description);
   const previousSnapshot = backup.snapshots.find(({ revision }) => revision < description.revision);
 
-  // A release must not overwrite a backup that it is too old to read.
-  const canKeepPhoneData = isConflict && preview !== undefined && preview.status !== 'newer';
-  const footer = (canKeepPhoneData || preview?.status === 'ready') && (
+  // Every choice ends in an upload, which must not replace a backup that this release cannot read.
+  const canChoose = preview !== undefined && preview.status !== 'newer';
+  const footer = canChoose && (isConflict || preview.status === 'ready') && (
     <>
-      {canKeepPhoneData && <KeepPhoneDataButton backup={backup} />}
+      {isConflict && <KeepPhoneDataButton backup={backup} />}
       {preview.status === 'ready' && (
         <RestoreButton
           label={isConflict ? 'Use backup' : 'Restore this backup'}
@@ -62,16 +62,15 @@ export function SnapshotPreview({ title, backup, description, isConflict, onChoo
             }
           />
         )}
-        {preview?.status === 'newer' ? (
+        {preview?.status === 'newer' && (
           <StateMessage
             icon="arrow-up-circle"
             color="date"
             title="Update Showtally first"
             message="This backup was made by a newer version. Nothing on this phone has changed."
           />
-        ) : (
-          <SnapshotMenuRow backup={backup} description={description} onChoose={onChoose} />
         )}
+        {canChoose && <SnapshotMenuRow backup={backup} description={description} onChoose={onChoose} />}
       </ScrollBody>
     </Screen>
   );

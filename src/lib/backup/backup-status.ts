@@ -10,7 +10,7 @@ export interface BackupStatus extends BackupState {
 export type BackupStatusKind =
   'locked' | 'off' | 'running' | 'conflict' | 'failing' | 'waiting' | 'empty' | 'current';
 
-export interface BackupSummary {
+interface BackupSummary {
   kind: BackupStatusKind;
   title: string;
   message: string;

@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { Deflate, Inflate } from 'fflate';
 
-// Without a JIT, a slice of these sizes takes less than a frame.
+// Sized to take a few milliseconds each without a JIT.
 const DEFLATE_SLICE_BYTES = 8_192;
 const INFLATE_SLICE_BYTES = 4_096;
 

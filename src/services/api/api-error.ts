@@ -8,7 +8,7 @@
 export type ApiErrorKind = 'unreachable' | 'notFound' | 'conflict' | 'refused' | 'malformed';
 
 /** `code` and `limit` are the fields of the server's error body. */
-export interface ApiErrorDetails {
+interface ApiErrorDetails {
   status?: number;
   code?: string;
   limit?: number;

@@ -11,7 +11,7 @@ const SLOWEST_BYTES_PER_MS = 25;
 
 const errorBodySchema = z.object({ code: z.string(), limit: z.number().optional() });
 
-export interface ApiRequest {
+interface ApiRequest {
   method?: 'GET' | 'PUT' | 'DELETE';
   path: string;
   query?: Record<string, string | number>;

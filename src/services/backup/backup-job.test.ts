@@ -166,6 +166,18 @@ describe('a failure', () => {
     expect([storage.snapshots.length, storage.photos.size]).toEqual([1, 1]);
   });
 
+  test('of "Back up now" is retried', async () => {
+    await vi.advanceTimersByTimeAsync(10 * BACKUP_DELAY_MS);
+    server.failure = 'serverError';
+    await runBackupNow(context);
+    job.handleEvent('deviceStateCommitted');
+
+    server.failure = null;
+    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(storage.snapshots).toHaveLength(2);
+  });
+
   test('doubles the retry delay up to 30 minutes', async () => {
     const attemptTimesMs: number[] = [];
     server.setReply('GET /backup/snapshots', () => {

@@ -52,7 +52,7 @@ export function startBackupJob(context: ServiceContext): AppJob {
 
   return {
     handleEvent(event) {
-      if (serverUrl !== null && event !== 'deviceStateCommitted') processEvent(event).catch(console.warn);
+      if (serverUrl !== null) processEvent(event).catch(console.warn);
     },
     stopJob() {
       isStopped = true;

@@ -13,7 +13,7 @@ export const externalValuesSchema = z.object({
   taxIds: z.record(z.string(), z.string().nullable()),
 });
 
-export type ExternalValues = z.output<typeof externalValuesSchema>;
+type ExternalValues = z.output<typeof externalValuesSchema>;
 
 export interface UserData extends ExternalValues {
   databaseBytes: Uint8Array;
