@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { Reminder } from '@/lib/reminders/reminder';
 import { openBooking } from '@/state/bookings';
+import { openInvoice } from '@/state/invoices';
 import { useServiceContext } from '@/state/service-context';
 import { openVenue } from '@/state/venues';
 
@@ -15,7 +15,7 @@ const RECORD_OPENERS: Record<Reminder['kind'], (recordId: string) => void> = {
   leaveNow: openBooking,
   wrapUp: openWrapUp,
   outreach: openVenue,
-  invoice: (id) => router.push({ pathname: '/invoices/[id]', params: { id } }),
+  invoice: openInvoice,
 };
 
 function openReminder({ kind, recordId }: Reminder) {
