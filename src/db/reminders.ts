@@ -6,8 +6,27 @@ import type { RemindedVenue } from '@/lib/reminders/schedule';
 
 import { matchOpen } from './booking-conditions';
 import type { Db } from './database';
+import { buildJsonObject, defineJsonSelection, readRecords } from './json-select';
 import { bookings } from './schema/bookings';
 import { venues } from './schema/venues';
+
+const remindedBookingSelection = defineJsonSelection(
+  buildJsonObject({
+    id: bookings.id,
+    title: bookings.title,
+    venueId: bookings.venueId,
+    venueName: venues.name,
+    date: bookings.date,
+    arrivalTime: bookings.arrivalTime,
+    startTime: bookings.startTime,
+    endTime: bookings.endTime,
+    timeZone: bookings.timeZone,
+    arrivesAtMs: bookings.arrivesAtMs,
+    startsAtMs: bookings.startsAtMs,
+    endsAtMs: bookings.endsAtMs,
+    reminderKinds: bookings.reminderKinds,
+  }),
+);
 
 /** The earliest open bookings from `startDate` that have a reminder switched on. */
 export function selectRemindedBookings(
@@ -15,27 +34,15 @@ export function selectRemindedBookings(
   startDate: CalendarDate,
   limit: number,
 ): Promise<RemindedBooking[]> {
-  return db
-    .select({
-      id: bookings.id,
-      title: bookings.title,
-      venueId: bookings.venueId,
-      venueName: venues.name,
-      date: bookings.date,
-      arrivalTime: bookings.arrivalTime,
-      startTime: bookings.startTime,
-      endTime: bookings.endTime,
-      timeZone: bookings.timeZone,
-      arrivesAtMs: bookings.arrivesAtMs,
-      startsAtMs: bookings.startsAtMs,
-      endsAtMs: bookings.endsAtMs,
-      reminderKinds: bookings.reminderKinds,
-    })
-    .from(bookings)
-    .innerJoin(venues, eq(venues.id, bookings.venueId))
-    .where(and(matchOpen(), gte(bookings.date, startDate), ne(bookings.reminderKinds, [])))
-    .orderBy(bookings.date, bookings.startsAtMs)
-    .limit(limit);
+  return readRecords(
+    db
+      .select(remindedBookingSelection)
+      .from(bookings)
+      .innerJoin(venues, eq(venues.id, bookings.venueId))
+      .where(and(matchOpen(), gte(bookings.date, startDate), ne(bookings.reminderKinds, [])))
+      .orderBy(bookings.date, bookings.startsAtMs)
+      .limit(limit),
+  );
 }
 
 /** The active venues with the earliest follow-ups from `startDate`. */

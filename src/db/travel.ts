@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, lt, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lt, lte, or, sql } from 'drizzle-orm';
 
 import type { Coordinates } from '@/lib/coordinates';
 import { type DriveEstimate, MAX_ESTIMATE_AGE_MS } from '@/lib/travel/drive';
@@ -18,8 +18,11 @@ export function matchEndingAfter(instantMs: number): BookingCondition {
 }
 
 /** For `selectBookingsWithVenue` only, because it reads the venue. */
-export function matchOutdoor(): SQL {
-  return sql`coalesce(${bookings.outdoorOverride}, ${venues.isOutdoor})`;
+export function matchOutdoorOrDueBy(instantMs: number): BookingCondition {
+  return or(
+    sql`coalesce(${bookings.outdoorOverride}, ${venues.isOutdoor})`,
+    sql`coalesce(${bookings.arrivesAtMs}, ${bookings.startsAtMs}) <= ${instantMs}`,
+  );
 }
 
 /** The earliest `limit` bookings that match `condition`. */

@@ -62,7 +62,7 @@ describe('an outdoor gig tomorrow', () => {
     await renderApp(context, `/bookings/${booking.id}`);
 
     await expectText('71°F');
-    await expectText('3 h ago');
+    await expectText('3 hr ago');
   });
 
   test('is unavailable while the server refuses, until Retry succeeds', async () => {

@@ -5,7 +5,7 @@ import type { Formatter } from '../formatter';
 import { joinParts, normalizeText } from '../text';
 import { getArrival } from '../travel/drive';
 
-export type EventPeriod =
+type EventPeriod =
   | { isAllDay: true; date: CalendarDate }
   | { isAllDay: false; startsAtMs: number; endsAtMs: number; timeZone: string };
 

@@ -7,7 +7,7 @@ export const METERS_PER_MILE = 1_609.344;
 export const MAX_ESTIMATE_AGE_MS = DAY_MS;
 
 const NEARBY_METERS = 400;
-const LEAVE_ALERT_RANGE_MS = DAY_MS;
+export const LEAVE_ALERT_RANGE_MS = DAY_MS;
 
 export interface DriveEstimate {
   durationSeconds: number;
@@ -21,7 +21,7 @@ type ArrivalTimes = Pick<
 >;
 
 /** When the user is due at the venue. */
-export interface Arrival {
+interface Arrival {
   time: WallTime;
   instantMs: number;
   /** The booking has no arrival time, so this is its start. */

@@ -1,30 +1,24 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-
 import type { BookingInstants, BookingTimes } from '../booking-times';
 import { DAY_MS, getDateInTimeZone, getTimeInTimeZone, HOUR_MS, MINUTE_MS } from '../calendar-date';
 import { formatDate } from '../date-format';
 import type { Formatter } from '../formatter';
+import { formatTotalDuration } from '../songs/duration';
 import { formatCount, joinParts } from '../text';
 import { calculateLeaveByMs, type DriveEstimate, getArrival, getDriveMinutes, isNearVenue } from './drive';
 
 type ScheduledBooking = BookingTimes & BookingInstants;
 
-/** "21 min", "2 h" or "1 h 5 min". */
+/** "21 min" or "1 hr 5 min". */
 export function formatDriveTime(estimate: DriveEstimate): string {
-  const minuteCount = getDriveMinutes(estimate);
-  if (minuteCount < 60) return `${minuteCount} min`;
-  return joinParts(
-    [`${Math.floor(minuteCount / 60)} h`, minuteCount % 60 > 0 && `${minuteCount % 60} min`],
-    ' ',
-  );
+  return formatTotalDuration(getDriveMinutes(estimate) * 60);
 }
 
-/** "just now", "12 min ago", "3 h ago" or "2 days ago". */
+/** "just now", "12 min ago", "3 hr ago" or "2 days ago". */
 export function formatAge(instantMs: number, nowMs: number): string {
   const ageMs = nowMs - instantMs;
   if (ageMs < MINUTE_MS) return 'just now';
   if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
-  if (ageMs < DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h ago`;
+  if (ageMs < DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} hr ago`;
   return `${formatCount(Math.floor(ageMs / DAY_MS), 'day')} ago`;
 }
 
@@ -54,7 +48,7 @@ function formatLeaveByTime(
     [
       date !== booking.date && formatDate(date, 'weekday'),
       formatter.formatTime(getTimeInTimeZone(leaveByMs, timeZone)),
-      isVenueElsewhere && formatInTimeZone(leaveByMs, timeZone, 'zzz'),
+      isVenueElsewhere && 'your time',
     ],
     ' ',
   );

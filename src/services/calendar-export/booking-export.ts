@@ -32,7 +32,7 @@ export async function getCalendarStatus(
 }
 
 /** `blocked`: the booking has a calendar that the app cannot write to. */
-export type ExportStatus = 'exported' | 'notExported' | 'blocked';
+type ExportStatus = 'exported' | 'notExported' | 'blocked';
 
 export async function getExportStatus(
   context: ServiceContext,

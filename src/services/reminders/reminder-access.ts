@@ -3,7 +3,7 @@ import type { ServiceContext } from '../context';
 const REQUESTED_KEY = 'reminder-access-requested';
 
 /** `inexact`: notifications are allowed, but Android may deliver them late. */
-export type ReminderAccess = 'granted' | 'inexact' | 'undetermined' | 'denied';
+type ReminderAccess = 'granted' | 'inexact' | 'undetermined' | 'denied';
 
 export async function getReminderAccess({ ports: { notifier } }: ServiceContext): Promise<ReminderAccess> {
   const status = await notifier.permission.getStatus();

@@ -18,7 +18,7 @@ import { writeTrip } from './route-distance';
 /** An estimate has no traffic in it, so it holds while the phone stays this close to its origin. */
 const SAME_ORIGIN_METERS = 1_000;
 
-export type DriveStatus =
+type DriveStatus =
   { kind: 'estimated'; estimate: DriveEstimate } | { kind: 'noPin' | 'locationOff' | 'noEstimate' };
 
 async function getStoredEstimate({ database, ports }: ServiceContext, venueId: string) {

@@ -1,7 +1,7 @@
 import { matchAll, matchDatedBy, matchUpcoming } from '@/db/booking-conditions';
-import { matchOutdoor, selectBookingsWithVenue } from '@/db/travel';
+import { matchOutdoorOrDueBy, selectBookingsWithVenue } from '@/db/travel';
 import { shiftDate } from '@/lib/calendar-date';
-import { getArrival, isInLeaveAlertRange } from '@/lib/travel/drive';
+import { getArrival, isInLeaveAlertRange, LEAVE_ALERT_RANGE_MS } from '@/lib/travel/drive';
 import { FORECAST_DAY_COUNT } from '@/lib/travel/forecast';
 
 import type { AppJob } from '../app-job';
@@ -12,33 +12,30 @@ import { refreshForecast } from './forecasts';
 import { resetRefreshThrottle } from './refresh-throttle';
 
 /** Bounds the requests of one run. A later booking is refreshed when its gig sheet opens. */
-const MAX_BOOKING_COUNT = 10;
+const MAX_BOOKING_COUNT = 12;
 
 /** Estimates the drives that need a leave-now alert, and stores the coming forecasts for use offline. */
 export async function refreshTravel(context: ServiceContext) {
   const nowMs = context.ports.device.getNowMs();
-  const today = getToday(context);
-  function matchWithinDays(dayCount: number) {
-    // One more day covers a venue in a time zone that is ahead of the phone's.
-    return matchAll(matchUpcoming(nowMs), matchDatedBy(shiftDate(today, dayCount + 1)));
-  }
-  const { nextBookings, outdoorBookings } = await context.database.runQuery(async (db) => ({
-    nextBookings: await selectBookingsWithVenue(db, matchWithinDays(1), MAX_BOOKING_COUNT),
-    outdoorBookings: await selectBookingsWithVenue(
-      db,
-      matchAll(matchWithinDays(FORECAST_DAY_COUNT), matchOutdoor()),
-      MAX_BOOKING_COUNT,
-    ),
-  }));
+  // One more day covers a venue in a time zone that is ahead of the phone's.
+  const latestDate = shiftDate(getToday(context), FORECAST_DAY_COUNT + 1);
+  const condition = matchAll(
+    matchUpcoming(nowMs),
+    matchDatedBy(latestDate),
+    matchOutdoorOrDueBy(nowMs + LEAVE_ALERT_RANGE_MS),
+  );
+  const bookings = await context.database.runQuery((db) =>
+    selectBookingsWithVenue(db, condition, MAX_BOOKING_COUNT),
+  );
 
   await Promise.all([
-    ...nextBookings
+    ...bookings
       .filter(
         (booking) =>
           booking.reminderKinds.includes('leaveNow') && isInLeaveAlertRange(getArrival(booking), nowMs),
       )
       .map((booking) => refreshDriveEstimate(context, booking.venue)),
-    ...outdoorBookings.map((booking) => refreshForecast(context, booking)),
+    ...bookings.map((booking) => refreshForecast(context, booking)),
   ]);
 }
 

@@ -39,12 +39,20 @@ describe('the drive estimate', () => {
     ]);
   });
 
-  test.each(SERVER_FAILURES)('is unavailable after a %s', async (failure) => {
+  test.each(SERVER_FAILURES)('is unavailable after the failure %s', async (failure) => {
     const { venue } = await addPinnedBooking(context);
     server.failure = failure;
 
     expect(await refreshDriveEstimate(context, venue)).toBe('unreachable');
     expect(await getDriveStatus(context, venue)).toEqual({ kind: 'noEstimate' });
+  });
+
+  test('is stored for a pin with full floating-point precision', async () => {
+    const { venue } = await addPinnedBooking(context, {}, { latitude: 45 + 1 / 3, longitude: -122 - 2 / 3 });
+
+    await refreshDriveEstimate(context, venue);
+
+    expect((await getDriveStatus(context, venue)).kind).toBe('estimated');
   });
 
   test('rejects a negative duration', async () => {
@@ -189,7 +197,7 @@ describe('the leave-now alert', () => {
 describe('the leave-by text', () => {
   test.each([
     ['in the same zone', TIME_ZONE, 21, '6:09 PM'],
-    ['on the phone’s clock when the venue is elsewhere', 'America/Denver', 90, '4:00 PM PDT'],
+    ['on the phone’s clock when the venue is elsewhere', 'America/Denver', 90, '4:00 PM your time'],
     ['with its weekday when it is on an earlier day', TIME_ZONE, 20 * 60, 'Fri 10:30 PM'],
   ])('gives the time %s', async (_, timeZone, minuteCount, expectedText) => {
     const booking = await addPinnedBooking(context, { date: '2027-06-12' }, { timeZone });
@@ -208,7 +216,7 @@ describe('the leave-by text', () => {
   test.each([
     [-MINUTE_MS, 'just now'],
     [59 * MINUTE_MS, '59 min ago'],
-    [3.5 * HOUR_MS, '3 h ago'],
+    [3.5 * HOUR_MS, '3 hr ago'],
     [2 * DAY_MS, '2 days ago'],
   ])('gives an age of %i ms as "%s"', (ageMs, expectedText) => {
     expect(formatAge(NOW_MS - ageMs, NOW_MS)).toBe(expectedText);
@@ -304,7 +312,7 @@ describe('the forecast', () => {
     expect(await refreshForecast(context, await addOutdoorBooking(overrides))).toBe('skipped');
   });
 
-  test.each(SERVER_FAILURES)('stays, with its age, after a %s', async (failure) => {
+  test.each(SERVER_FAILURES)('stays, with its age, after the failure %s', async (failure) => {
     const booking = await addOutdoorBooking();
     await refreshTravel(context);
     context.ports.device.nowMs += HOUR_MS;
