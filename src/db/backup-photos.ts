@@ -1,4 +1,4 @@
-import { and, inArray, isNotNull, notInArray, sql } from 'drizzle-orm';
+import { and, inArray, isNotNull, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import { splitIntoChunks } from '@/lib/collections';
 
@@ -16,13 +16,17 @@ async function insertPhotoIds(db: Db, table: typeof uploadedPhotos | typeof phot
   }
 }
 
-export async function selectPhotoIdsNotUploaded(db: Db): Promise<string[]> {
-  const { receiptPhotoId } = moneyEntries;
+/** The photos that money entries refer to. */
+export async function selectPhotoIds(db: Db, condition?: SQL): Promise<string[]> {
   const rows = await db
-    .selectDistinct({ id: sql<string>`${receiptPhotoId}` })
+    .selectDistinct({ id: sql<string>`${moneyEntries.receiptPhotoId}` })
     .from(moneyEntries)
-    .where(and(isNotNull(receiptPhotoId), notInArray(receiptPhotoId, db.select().from(uploadedPhotos))));
+    .where(and(isNotNull(moneyEntries.receiptPhotoId), condition));
   return rows.map((row) => row.id);
+}
+
+export function selectPhotoIdsNotUploaded(db: Db): Promise<string[]> {
+  return selectPhotoIds(db, notInArray(moneyEntries.receiptPhotoId, db.select().from(uploadedPhotos)));
 }
 
 export function insertUploadedPhotos(db: Db, ids: string[]) {

@@ -4,10 +4,10 @@ import {
   deletePhotoDownloads,
   insertUploadedPhotos,
   selectPhotoDownloads,
+  selectPhotoIds,
   selectPhotoIdsNotUploaded,
 } from '@/db/backup-photos';
 import type { Db } from '@/db/database';
-import { selectReceiptPhotoIds } from '@/db/receipts';
 import { splitIntoChunks } from '@/lib/collections';
 import { getPhotoFileName } from '@/lib/file-name';
 
@@ -41,7 +41,7 @@ async function partitionPhotoIds({ ports }: ServiceContext, photoIds: string[]) 
 
 /** Splits the photos that the records of `db` refer to by whether their file is on this phone. */
 export async function loadPhotoPresence(context: ServiceContext, db: Db) {
-  return partitionPhotoIds(context, await selectReceiptPhotoIds(db));
+  return partitionPhotoIds(context, await selectPhotoIds(db));
 }
 
 export async function listWaitingPhotoIds(context: ServiceContext): Promise<string[]> {

@@ -1,11 +1,11 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
+import { selectPhotoIds } from '@/db/backup-photos';
 import { selectRecordCounts } from '@/db/backup-records';
 import { openDatabase } from '@/db/database';
 import { assertIntegrity, clearDeviceTables, dropIndexes } from '@/db/database-copy';
 import { NewerSchemaError } from '@/db/migrate';
-import { selectReceiptPhotoIds } from '@/db/receipts';
 import { compressBytes, decompressBytes } from '@/lib/backup/compression';
 import { decodeContainer, encodeContainer } from '@/lib/backup/container';
 import type { RecordCounts } from '@/lib/backup/snapshot';
@@ -35,7 +35,7 @@ export async function createSnapshot(context: ServiceContext, key: Uint8Array) {
   return runOnDatabaseCopy(context, appDatabaseBytes, async (connection) => {
     const copy = await openDatabase(connection);
     const values = await copy.runQuery((db) => loadExternalValues(context, db));
-    const photoIds = await copy.runQuery(selectReceiptPhotoIds);
+    const photoIds = await copy.runQuery(selectPhotoIds);
 
     await clearDeviceTables(connection);
     // SQLite rebuilds an index much faster than JavaScript compresses it.
