@@ -1,3 +1,6 @@
-import type { FilePicker } from '@/ports/file-picker';
+import { createFilePicker } from '@/adapters/import/create-file-picker';
 
-export const filePicker: FilePicker = {};
+import { uriFiles } from './uri-files';
+
+/** The browser's file chooser, through the same Expo module as on a phone. */
+export const filePicker = createFilePicker(uriFiles);

@@ -1,3 +1,4 @@
-import type { FilePicker } from '@/ports/file-picker';
+import { createFilePicker } from './import/create-file-picker';
+import { uriFiles } from './receipts/uri-files';
 
-export const filePicker: FilePicker = {};
+export const filePicker = createFilePicker(uriFiles);

@@ -99,6 +99,11 @@ CREATE TABLE `device_calendar_events` (
 	`fingerprint` text
 );
 --> statement-breakpoint
+CREATE TABLE `device_last_imports` (
+	`summary` text NOT NULL,
+	`undo_log` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `invoice_numbers` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`number` text NOT NULL

@@ -1,0 +1,139 @@
+import { UserError } from '../errors';
+import { getCellText } from './cells';
+import { findColumnField, matchColumns, normalizeHeader } from './column-matching';
+import {
+  assertRowCount,
+  type CsvRow,
+  decodeCsvText,
+  DELIMITERS,
+  parseCsvRows,
+  parseSampleRows,
+  SAMPLE_ROW_COUNT,
+} from './csv-file';
+import { type ColumnMap, type FieldId, IMPORT_FIELDS } from './fields';
+import { FIELD_IDS_BY_KIND, type ImportKind } from './kinds';
+import type { Answers } from './questions';
+
+/** A file, and the user's choices about how to read it. */
+export interface ImportSetup {
+  fileName: string;
+  kind: ImportKind;
+  isOwnExport: boolean;
+  /** Every row that is not empty, the header and the rows above it included. */
+  rows: CsvRow[];
+  /** The index in `rows` at which the table starts. */
+  headerIndex: number;
+  /** False when the user says that the table's first row is data. */
+  hasHeader: boolean;
+  columns: ColumnMap;
+  answers: Answers;
+}
+
+const OWN_EXPORTS: { kind: ImportKind; headers: string[] }[] = [
+  { kind: 'gigs', headers: ['received', 'bandmate cuts', 'your take'] },
+  { kind: 'money', headers: ['schedule c', 'gig venue', 'before band split'] },
+  { kind: 'money', headers: ['cents per mile', 'gig venue', 'round trip'] },
+];
+
+/** In our gigs export, these columns are sums of the rows that the other two exports hold. */
+const SUMMED_FIELD_IDS: FieldId[] = ['tips', 'moneyOut', 'distance'];
+
+function countFilledCells(row: CsvRow): number {
+  return row.cells.filter(Boolean).length;
+}
+
+/** The header is the row with the most known headers. One is enough only for the first full row. */
+function findHeader(sampleRows: CsvRow[], kind: ImportKind) {
+  const knownHeaders = new Set(FIELD_IDS_BY_KIND[kind].flatMap((fieldId) => IMPORT_FIELDS[fieldId].headers));
+  const firstFullIndex = Math.max(
+    0,
+    sampleRows.findIndex((row) => countFilledCells(row) > 1),
+  );
+  const matchCounts = sampleRows.map(({ cells }, index) => {
+    const matchCount = new Set(cells.map(normalizeHeader).filter((header) => knownHeaders.has(header))).size;
+    return matchCount > 1 || index === firstFullIndex ? matchCount : 0;
+  });
+  const matchCount = Math.max(0, ...matchCounts);
+  return { matchCount, headerIndex: matchCount > 0 ? matchCounts.indexOf(matchCount) : firstFullIndex };
+}
+
+/** Papa's own guess fails on a title row and on decimal commas, so the best header decides. */
+function chooseDelimiter(text: string, kind: ImportKind): string {
+  const trials = DELIMITERS.map((delimiter) => {
+    const sampleRows = parseSampleRows(text, delimiter);
+    const { matchCount, headerIndex } = findHeader(sampleRows, kind);
+    const columnCount = sampleRows[headerIndex]?.cells.length ?? 0;
+    const alignedRowCount = sampleRows.filter(
+      (row) => columnCount > 1 && row.cells.length === columnCount,
+    ).length;
+    return { delimiter, matchCount, alignedRowCount };
+  });
+  trials.sort(
+    (first, second) => second.matchCount - first.matchCount || second.alignedRowCount - first.alignedRowCount,
+  );
+  return trials[0]?.delimiter ?? ',';
+}
+
+/** Throws a `UserError` for a file that cannot be read. One of our own exports overrides `chosenKind`. */
+export async function createImportSetup(
+  chosenKind: ImportKind,
+  fileName: string,
+  bytes: Uint8Array,
+): Promise<ImportSetup> {
+  const text = await decodeCsvText(bytes);
+  const rows = await parseCsvRows(text, chooseDelimiter(text, chosenKind));
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const { headerIndex } = findHeader(sampleRows, chosenKind);
+  const headerCells = rows[headerIndex]?.cells;
+  if (!headerCells) throw new UserError('This file is empty.');
+  assertRowCount(rows.length - headerIndex - 1);
+
+  const headers = headerCells.map(normalizeHeader);
+  const ownExport = OWN_EXPORTS.find((format) => format.headers.every((header) => headers.includes(header)));
+  const kind = ownExport?.kind ?? chosenKind;
+  const fieldIds = FIELD_IDS_BY_KIND[kind].filter(
+    (fieldId) => ownExport?.kind !== 'gigs' || !SUMMED_FIELD_IDS.includes(fieldId),
+  );
+  const columns = matchColumns(fieldIds, headerCells, sampleRows.slice(headerIndex + 1));
+  return {
+    fileName,
+    kind,
+    isOwnExport: ownExport !== undefined,
+    rows,
+    headerIndex,
+    hasHeader: true,
+    columns,
+    answers: {},
+  };
+}
+
+export function getDataRows({ rows, headerIndex, hasHeader }: ImportSetup): CsvRow[] {
+  return rows.slice(hasHeader ? headerIndex + 1 : headerIndex);
+}
+
+export function getHeaderCells({ rows, headerIndex, hasHeader }: ImportSetup): string[] {
+  return hasHeader ? (rows[headerIndex]?.cells ?? []) : [];
+}
+
+export interface ImportColumn {
+  index: number;
+  header: string;
+  sampleValues: string[];
+  fieldId: FieldId | undefined;
+}
+
+/** Leaves out the columns that have neither a header nor a value in the first rows. */
+export function listColumns(setup: ImportSetup): ImportColumn[] {
+  const headerCells = getHeaderCells(setup);
+  const sampleRows = getDataRows(setup).slice(0, SAMPLE_ROW_COUNT);
+  const columnCount = Math.max(headerCells.length, ...sampleRows.map((row) => row.cells.length));
+  return Array.from({ length: columnCount }, (_, index) => ({
+    index,
+    header: headerCells[index] || `Column ${index + 1}`,
+    sampleValues: [...new Set(sampleRows.map((row) => getCellText(row.cells[index])).filter(Boolean))].slice(
+      0,
+      3,
+    ),
+    fieldId: findColumnField(setup.columns, index),
+  })).filter((column) => headerCells[column.index] || column.sampleValues.length > 0);
+}

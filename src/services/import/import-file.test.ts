@@ -1,0 +1,419 @@
+import { readFileSync } from 'node:fs';
+
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { selectBookingDetails } from '@/db/booking-details';
+import { selectAllContacts, selectAllVenues } from '@/db/import';
+import { selectSongsByTitles } from '@/db/songs';
+import { type DateRange, getYearRange } from '@/lib/calendar-date';
+import { IMPORT_KINDS, type ImportKind } from '@/lib/import/kinds';
+import { addBandBooking, addBooking, addBookingPayment, addEntry, addVenue } from '@test/factories';
+import { buildImportSetup, importText, previewText } from '@test/import-factories';
+import { addInvoice } from '@test/invoice-factories';
+import { addSetlist } from '@test/setlist-factories';
+import { exportCsvRows, payFirstCut } from '@test/tax-factories';
+import { createTestContext, restartApp, type TestContext } from '@test/test-context';
+
+import { importFile } from './import-file';
+import { undoLastImport } from './undo-import';
+import { type CsvKind, shareCsvExport } from '../exports/csv-exports';
+
+const PAST_GIG = 'Date,Venue,Pay\n2024-03-15,Harbor Hall,400';
+const FUTURE_GIG = 'Date,Venue,Pay\n2028-03-15,Harbor Hall,400';
+const RECORD_TABLES = [
+  'venues',
+  'contacts',
+  'people',
+  'bookings',
+  'booking_payments',
+  'cuts',
+  'cut_payments',
+  'money_entries',
+  'songs',
+];
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+function importFixture(kind: ImportKind) {
+  return importText(context, kind, readFileSync(`test/fixtures/import/${kind}.csv`, 'utf8'), {
+    pastGigs: 'paid',
+  });
+}
+
+function loadBookings() {
+  return context.database.runQuery((db) => selectBookingDetails(db, undefined));
+}
+
+function loadVenues() {
+  return context.database.runQuery(selectAllVenues);
+}
+
+function dumpRecords() {
+  return context.database.runExclusive((connection) =>
+    Promise.all(RECORD_TABLES.map((table) => connection.executeSql(`select * from ${table} order by id`))),
+  );
+}
+
+describe('duplicates', () => {
+  test.each(IMPORT_KINDS)('importing %s twice changes nothing', async (kind) => {
+    const { rowCounts } = await importFixture(kind);
+    const records = await dumpRecords();
+
+    expect((await importFixture(kind)).rowCounts).toEqual({
+      added: 0,
+      updated: 0,
+      duplicate: rowCounts.added,
+      rejected: 0,
+    });
+    expect(await dumpRecords()).toEqual(records);
+  });
+
+  test('identical rows are each real, and each is added only once', async () => {
+    const addedCounts = [];
+    for (const rowCount of [2, 2, 3]) {
+      const summary = await importText(
+        context,
+        'money',
+        `Date,Category,Amount${'\n2024-03-15,Parking,5'.repeat(rowCount)}`,
+      );
+      addedCounts.push(summary.addedCounts.moneyEntries);
+    }
+
+    expect(addedCounts).toEqual([2, 0, 1]);
+  });
+
+  test('a second show on the day of a stored gig is new', async () => {
+    await addBooking(context, { date: '2027-06-19', startTime: '20:00' });
+
+    const { rows } = await previewText(
+      context,
+      'gigs',
+      'Date,Venue,Start\n2027-06-19,Lantern Room,2pm\n2027-06-19,Lantern Room,8pm',
+    );
+
+    expect(rows.map((row) => row.status)).toEqual(['added', 'duplicate']);
+  });
+
+  test('income that is the pay of a paid gig is not counted again', async () => {
+    await importText(context, 'gigs', PAST_GIG, { pastGigs: 'paid' });
+
+    const { rows } = await previewText(context, 'money', 'Date,Payer,Income\n2024-03-15,Harbor Hall,400');
+
+    expect(rows).toMatchObject([{ status: 'duplicate' }]);
+  });
+});
+
+describe('venues', () => {
+  test('one venue spelt in two cases is added once', async () => {
+    await importText(context, 'gigs', 'Date,Venue\n2024-03-15,Harbor Hall\n2024-03-16,HARBOR HALL');
+
+    expect(await loadVenues()).toMatchObject([{ name: 'Harbor Hall' }]);
+  });
+
+  test('two rows for one venue add both contacts', async () => {
+    await importText(context, 'venues', 'Venue,Contact\nHarbor Hall,Jo\nharbor hall,Wes');
+
+    const [{ id: venueId } = { id: '' }] = await loadVenues();
+    expect(await context.database.runQuery(selectAllContacts)).toMatchObject([
+      { name: 'Jo', venueId },
+      { name: 'Wes', venueId },
+    ]);
+  });
+
+  test('venues of one name in two towns stay apart', async () => {
+    await importText(context, 'venues', 'Venue,City\nElks Lodge,Salem\nElks Lodge,Bend');
+
+    expect(await loadVenues()).toHaveLength(2);
+  });
+
+  test('a stored venue gains what it lacks and keeps what it has', async () => {
+    await addVenue(context, { name: 'Harbor Hall', typicalPayCents: 50_000 });
+
+    await importText(context, 'venues', 'Venue,City,Fee\nHarbor Hall,Astoria,300');
+
+    expect(await loadVenues()).toMatchObject([{ address: 'Astoria', typicalPayCents: 50_000 }]);
+  });
+
+  test('a remark in place of a value moves to the notes', async () => {
+    await importText(context, 'venues', 'Venue,Pay,Email\nHarbor Hall,door split,web form');
+
+    expect(await loadVenues()).toMatchObject([{ notes: 'Typical pay: door split\nE-mail: web form' }]);
+  });
+
+  test.each([
+    ['potential', PAST_GIG, 'completed'],
+    ['completed', FUTURE_GIG, 'booked'],
+    ['booked', PAST_GIG, 'booked'],
+  ] as const)('a %s venue that imports %j is %s', async (status, text, expectedStatus) => {
+    await addVenue(context, { name: 'Harbor Hall', status });
+
+    await importText(context, 'gigs', text, { pastGigs: 'paid' });
+
+    expect(await loadVenues()).toMatchObject([{ status: expectedStatus }]);
+  });
+});
+
+describe('gigs', () => {
+  test('past gigs are not imported until the user says whether they were paid', async () => {
+    await expect(importText(context, 'gigs', PAST_GIG)).rejects.toThrow('Answer the questions');
+  });
+
+  test.each([
+    ['paid', [{ date: '2024-03-15', amountCents: 40_000 }]],
+    ['unpaid', []],
+  ] as const)('a past gig answered %s is completed, with the payments %j', async (pastGigs, payments) => {
+    await importText(context, 'gigs', PAST_GIG, { pastGigs });
+
+    expect(await loadBookings()).toMatchObject([{ status: 'completed', payments }]);
+  });
+
+  test('a future gig is booked and unpaid', async () => {
+    await importText(context, 'gigs', FUTURE_GIG, { pastGigs: 'paid' });
+
+    expect(await loadBookings()).toMatchObject([{ status: 'booked', payments: [] }]);
+  });
+
+  test.each([
+    ['Yes', [{ amountCents: 40_000 }]],
+    ['150', [{ amountCents: 15_000 }]],
+    ['Venmo', [{ amountCents: 40_000, method: 'app' }]],
+    ['2025-01-20', [{ amountCents: 40_000, date: '2025-01-20' }]],
+    ['no', []],
+    ['', []],
+  ])('a Paid cell of "%s" needs no question', async (cell, payments) => {
+    await importText(context, 'gigs', `Date,Venue,Pay,Paid\n2024-03-15,Harbor Hall,400,${cell}`);
+
+    expect(await loadBookings()).toMatchObject([{ payments }]);
+  });
+
+  test('a gig takes the commission of its row, else none', async () => {
+    context = await createTestContext({ settings: { defaultCommissionBasisPoints: 1_000 } });
+
+    await importText(
+      context,
+      'gigs',
+      'Date,Venue,Pay,Commission\n2028-03-15,Harbor Hall,400,15%\n2028-03-16,Harbor Hall,400,',
+    );
+
+    expect(await loadBookings()).toMatchObject([
+      { entries: [{ isAutomatic: true, amountCents: 6_000 }] },
+      { entries: [], hasCommissionOverride: true },
+    ]);
+  });
+});
+
+describe('the transaction', () => {
+  test.each([
+    ['venues', 'venues', 'Venue\nA\nB\nC\nD\nE\nF'],
+    ['venues', 'gigs', `Date,Venue${[...'ABCDEF'].map((name) => `\n2024-03-15,${name}`).join('')}`],
+    ['moneyEntries', 'money', `Date,Expense${'\n2024-03-15,5'.repeat(6)}`],
+    ['mileageEntries', 'money', `Date,Miles${'\n2024-03-15,5'.repeat(11)}`],
+  ] as const)('beyond the free limit on %s, a %s file imports nothing', async (feature, kind, text) => {
+    context = await createTestContext({ tier: 'free' });
+
+    await expect(importText(context, kind, text)).rejects.toMatchObject({ feature });
+    expect((await dumpRecords()).flat()).toEqual([]);
+  });
+
+  test('a failed write leaves nothing behind', async () => {
+    context.ports.sqlite.failingPattern = /insert into "booking_payments"/;
+
+    await expect(importFixture('gigs')).rejects.toThrow();
+    expect((await dumpRecords()).flat()).toEqual([]);
+  });
+
+  test('progress rises in steps to 1', async () => {
+    const titles = Array.from({ length: 500 }, (_, index) => `Opus ${index}`);
+    const fractions: number[] = [];
+
+    await importFile(context, await buildImportSetup('songs', ['Title', ...titles].join('\n')), (fraction) =>
+      fractions.push(fraction),
+    );
+
+    expect(fractions.length).toBeGreaterThan(3);
+    expect(fractions).toEqual([...fractions.slice(0, -1).sort((first, second) => first - second), 1]);
+  });
+});
+
+describe('undo', () => {
+  test.each(IMPORT_KINDS)(
+    'restores every record after an import of %s, also after a restart',
+    async (kind) => {
+      await addVenue(context, { name: 'Harbor Hall' });
+      const records = await dumpRecords();
+      await importFixture(kind);
+
+      await undoLastImport(await restartApp(context));
+
+      expect(await dumpRecords()).toEqual(records);
+    },
+  );
+
+  test('keeps an imported gig that was invoiced since, with its venue', async () => {
+    await importFixture('gigs');
+    const booking = (await loadBookings()).at(-1)!;
+    await addInvoice(context, booking);
+
+    expect(await undoLastImport(context)).toEqual({ keptCount: 2 });
+    expect(await loadBookings()).toMatchObject([{ id: booking.id }]);
+  });
+
+  test('keeps an imported song that is in a setlist', async () => {
+    await importFixture('songs');
+    await addSetlist(context, {
+      songs: await context.database.runQuery((db) => selectSongsByTitles(db, ['Shenandoah'])),
+    });
+
+    expect(await undoLastImport(context)).toEqual({ keptCount: 1 });
+  });
+
+  test('leaves a venue booked when the user has booked it since', async () => {
+    const venue = await addVenue(context, { name: 'Harbor Hall' });
+    await importText(context, 'gigs', FUTURE_GIG);
+    await addBooking(context, { venueId: venue.id });
+
+    await undoLastImport(context);
+
+    expect(await loadVenues()).toMatchObject([{ status: 'booked' }]);
+  });
+});
+
+describe('our own exports', () => {
+  const ALL_YEARS = { startDate: '2026-01-01', endDate: '2027-12-31' };
+  const CSV_KINDS: CsvKind[] = ['gigs', 'books', 'mileage'];
+  let source: TestContext;
+
+  beforeEach(async () => {
+    source = await createTestContext({ settings: { defaultCommissionBasisPoints: 1_000 } });
+    const wedding = await addBandBooking(source, {
+      date: '2027-05-01',
+      title: '=Pike wedding',
+      notes: '- black tie',
+      payCents: 200_000,
+    });
+    const { id: bookingId, venueId } = wedding;
+    await addBookingPayment(source, wedding, { date: '2026-11-20', amountCents: 50_000, method: 'check' });
+    await addBookingPayment(source, wedding, { amountCents: 150_000, method: 'transfer' });
+    await payFirstCut(source, wedding);
+    await addEntry(source, { kind: 'tip', bookingId, amountCents: 8_000 });
+    await addEntry(source, { kind: 'mileage', bookingId, distance: 62.5, destination: 'Salem', note: 'Gig' });
+    await addEntry(source, { vendor: '@Eastside', note: '+2 sets of strings' });
+    await addEntry(source, { vendor: 'Eastside', amountCents: 500, isRefund: true });
+
+    for (const [startTime, payCents] of [
+      ['14:00', 20_000],
+      ['20:00', 30_000],
+    ] as const)
+      await addBookingPayment(
+        source,
+        await addBooking(source, { venueId, date: '2027-04-10', startTime, payCents }),
+      );
+    const upcoming = await addBooking(source, {
+      venueId,
+      date: '2027-09-04',
+      commissionOverrideBasisPoints: 50,
+    });
+    await addBookingPayment(source, upcoming, { date: '2027-06-01', amountCents: 20_000, method: 'app' });
+    await addBookingPayment(source, upcoming, { date: '2027-06-02', amountCents: -5_000, method: 'app' });
+  });
+
+  async function importExport(kind: CsvKind, range: DateRange = ALL_YEARS) {
+    await shareCsvExport(source, kind, range);
+    return importText(
+      context,
+      kind === 'gigs' ? 'gigs' : 'money',
+      source.ports.documents.sharedCsvs.at(-1)!.text,
+    );
+  }
+
+  async function exportSortedRows(install: TestContext, kind: CsvKind, headers?: string[]) {
+    return (await exportCsvRows(install, kind, ALL_YEARS)).map((row) => JSON.stringify(row, headers)).sort();
+  }
+
+  /** A cut that was never paid is in no export, so the columns that depend on cuts are left out. */
+  async function exportEverything(install: TestContext) {
+    const gigHeaders = [
+      'Date',
+      'Venue',
+      'Title',
+      'Start',
+      'End',
+      'Lineup',
+      'Pay',
+      'Received',
+      'Tips',
+      'Commission',
+      'Miles',
+      'Notes',
+    ];
+    return [
+      await exportSortedRows(install, 'gigs', gigHeaders),
+      await exportSortedRows(install, 'books'),
+      await exportSortedRows(install, 'mileage'),
+    ];
+  }
+
+  test.each<CsvKind[]>([
+    ['gigs', 'books', 'mileage'],
+    ['books', 'gigs', 'mileage'],
+    ['mileage', 'books', 'gigs'],
+    ['mileage', 'gigs', 'books'],
+  ])('%s, %s and %s rebuild the same books', async (...kinds) => {
+    for (const kind of kinds) await importExport(kind);
+
+    expect(await exportEverything(context)).toEqual(await exportEverything(source));
+  });
+
+  test('the books of two years, with the gigs between them, rebuild the same books', async () => {
+    await importExport('books', getYearRange(2026));
+    await importExport('gigs');
+    await importExport('books', getYearRange(2027));
+
+    expect(await exportSortedRows(context, 'books')).toEqual(await exportSortedRows(source, 'books'));
+  });
+
+  test('the books alone keep their pay and commission', async () => {
+    await importExport('books');
+
+    expect(await exportSortedRows(context, 'books')).toEqual(await exportSortedRows(source, 'books'));
+  });
+
+  test.each(CSV_KINDS)('the %s export adds nothing to the install that wrote it', async (kind) => {
+    context = source;
+
+    expect((await importExport(kind)).rowCounts).toMatchObject({ added: 0, updated: 0, rejected: 0 });
+  });
+
+  test.each<CsvKind[]>([
+    ['gigs', 'books'],
+    ['books', 'gigs'],
+  ])('after %s, an import of %s can be undone', async (firstKind, secondKind) => {
+    await importExport(firstKind);
+    const records = await dumpRecords();
+    await importExport(secondKind);
+
+    await undoLastImport(context);
+
+    expect(await dumpRecords()).toEqual(records);
+  });
+
+  test('the formula guard is removed from text', async () => {
+    await importExport('gigs');
+
+    expect(await loadBookings()).toContainEqual(
+      expect.objectContaining({ title: '=Pike wedding', notes: '- black tie' }),
+    );
+  });
+
+  test('a gigs export that is chosen as money is read as gigs', async () => {
+    await shareCsvExport(source, 'gigs', ALL_YEARS);
+
+    expect(await buildImportSetup('money', source.ports.documents.sharedCsvs[0]!.text)).toMatchObject({
+      kind: 'gigs',
+    });
+  });
+});
