@@ -229,10 +229,13 @@ describe('spreadsheet cells', () => {
     ['semicolons', 'Title;Artist\nSing a Song;Earth, Wind & Fire'],
     ['Markdown', '| Title | Artist |\n|---|---|\n| Sing a Song | Earth, Wind & Fire |'],
     ['a code fence', '```tsv\nSing a Song\tEarth, Wind & Fire\n```'],
+    ['export comments', '# Source: Numbers\nTitle\tArtist\nSing a Song\tEarth, Wind & Fire'],
     ['a caption', 'Our songs\nJune\n\nTitle\tArtist\nSing a Song\tEarth, Wind & Fire'],
     ['a line break in a cell', '"Sing\na Song"\tEarth, Wind & Fire'],
   ])('reads a table with %s', (_, text) => {
-    expect(parseSongs(text)).toMatchObject([{ title: 'Sing a Song', artist: 'Earth, Wind & Fire' }]);
+    expect(parseSetlistText(text).sections).toMatchObject([
+      { name: null, songs: [{ title: 'Sing a Song', artist: 'Earth, Wind & Fire' }] },
+    ]);
   });
 
   test('finds the duration among further cells without a header row', () => {

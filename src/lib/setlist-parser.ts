@@ -10,7 +10,7 @@ import {
   type TableColumns,
 } from './setlists/paste/table';
 
-export interface ParsedSection {
+interface ParsedSection {
   /** Null for songs that follow no heading. */
   name: string | null;
   songs: ParsedSong[];
@@ -43,6 +43,7 @@ const INVISIBLE_CHARACTERS =
   /[^\P{Cc}\t]|[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/gu;
 /** A ruler or a row of leader dots, of which three characters are kept. */
 const LONG_SYMBOL_RUN = /([\p{Pd}=_*~.─━═])\1{3,}/gu;
+const EXPORT_COMMENT = /^# [^:]+: /;
 const RULE_OR_CODE_FENCE = /^```|^[\s\p{Pd}=_*~#.•·─━═|:]*$/u;
 
 function createLengthError(lineNumber: number): UserError {
@@ -81,6 +82,12 @@ function splitLines(text: string): Line[] {
     .filter((line) => !RULE_OR_CODE_FENCE.test(line.text));
 }
 
+/** Removes comments such as "# Exported: 2024-06-13" above a table. Elsewhere they are Markdown headings. */
+function removeExportComments(lines: Line[]): Line[] {
+  const headerIndex = lines.findIndex((line) => !EXPORT_COMMENT.test(line.text));
+  return parseTableHeader(lines[headerIndex]?.text ?? '') ? lines.slice(headerIndex) : lines;
+}
+
 function groupLinesByHeading(lines: Line[]): LineGroup[] {
   let group: LineGroup = { name: null, lines: [] };
   const groups = [group];
@@ -114,7 +121,7 @@ function parseSongs(lines: Line[], unmarkedTexts: string[]): ParsedSong[] {
 
 /** Parses a list with one song on each line. Throws a `UserError` when `text` has no song or exceeds a limit. */
 export function parseSetlistText(text: string): ParsedSetlist {
-  const groups = groupLinesByHeading(splitLines(text));
+  const groups = groupLinesByHeading(removeExportComments(splitLines(text)));
   const unmarkedTexts = removeListMarkers(groups.map(({ lines }) => lines.map((line) => line.text.trim())));
   const sections = groups
     .map(({ name, lines }, index) => ({ name, songs: parseSongs(lines, unmarkedTexts[index] ?? []) }))

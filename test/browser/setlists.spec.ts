@@ -62,7 +62,9 @@ test('a song is dragged into another section, and not by a drop outside the list
 
   await test.step('in another section', async () => {
     await grabRow(page, 'Shenandoah');
-    await dropRow(page, await getCenter(findHandle(page, 'House of the Rising Sun')));
+    // A row's center is the boundary between the positions above and below it.
+    const { x, y } = await getCenter(findHandle(page, 'House of the Rising Sun'));
+    await dropRow(page, { x, y: y + 25 });
 
     await expect(findControl(page, /^Set 2, 11 songs/)).toBeVisible();
     await expectAdjacentRows(page, 'Set 2', 'House of the Rising Sun', 'Shenandoah');

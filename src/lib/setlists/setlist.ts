@@ -23,7 +23,7 @@ export interface Setlist {
   sections: SetlistSection[];
 }
 
-export interface SetlistTotals {
+interface SetlistTotals {
   songCount: number;
   /** The sum over the songs that have a duration. */
   durationSeconds: number;

@@ -1,7 +1,7 @@
 import type { Booking } from '../booking';
 import { formatTotalDuration } from '../songs/duration';
 
-export interface SlotFit {
+interface SlotFit {
   /** The setlist's duration divided by the slot's. */
   fillRatio: number;
   isOver: boolean;
