@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { HOUR_MS } from '@/lib/calendar-date';
@@ -11,15 +11,7 @@ import { type FakeServer, startInProcessServer } from '@test/fakes/server';
 import { createTestContext, type TestContext } from '@test/test-context';
 import { addPinnedBooking, setDriveReply, setWeatherReply } from '@test/travel-factories';
 
-import {
-  advanceTime,
-  expectLabel,
-  expectText,
-  renderApp,
-  setSwitch,
-  tapControl,
-  typeText,
-} from './render-app';
+import { advanceTime, expectLabel, expectText, renderApp, tapControl, typeText } from './render-app';
 
 let server: FakeServer;
 let context: TestContext;
@@ -174,7 +166,7 @@ describe('calendar export', () => {
     await renderApp(context, `/bookings/${booking.id}`);
     await tapControl('To calendar');
     await tapControl('Personal');
-    await setSwitch('Do this for new gigs', true);
+    fireEvent(screen.getByLabelText('Do this for new gigs'), 'valueChange', true);
     await tapControl('Add to calendar');
 
     act(() => router.push(`/bookings/new?venueId=${booking.venueId}&date=2027-06-26`));
