@@ -55,6 +55,7 @@ describe('the total', () => {
     ['after rounding', 'Total  16.31 | Rounding  -0.01 | Total  16.30', 1_630],
     ['without cash back', 'Total  23.10 | Cash back  20.00 | Total purchase  43.10', 2_310],
     ['before a deposit', 'Total  186.50 | Deposit paid  -50.00 | Balance due  136.50', 18_650],
+    ['before a bare deposit', 'Total  412.66 | Deposit  200.00 | Amount due  212.66', 41_266],
     ['paid in two parts', 'Total  50.25 | Gift card  10.00 | Visa  40.25', 5_025],
     ['of a settled hotel bill', 'Total charges  241.82 | Visa  -241.82 | Balance due  0.00', 24_182],
     ['beside other totals', 'Total  18.74 | Total savings  21.50 | Total tax  0.47 | Total points  120.00', 1_874],

@@ -22,6 +22,12 @@ export async function stubCamera(page: Page, jpeg: Buffer) {
         height: image.height,
       });
       setInterval(() => canvas.getContext('2d')?.drawImage(image, 0, 0), 100);
+      // expo-camera mirrors a camera that does not say which way it faces.
+      MediaStreamTrack.prototype.getSettings = () => ({
+        facingMode: 'environment',
+        width: image.width,
+        height: image.height,
+      });
       return canvas.captureStream();
     };
   }, jpeg.toString('base64'));

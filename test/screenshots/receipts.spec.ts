@@ -37,6 +37,7 @@ captureStates([
   {
     name: 'receipt-camera-failed',
     path: SCAN_PATH,
+    beforeOpen: (page) => stubCamera(page, Buffer.from('no image')),
     prepare: (page) => page.getByText('didn’t start').waitFor(),
   },
   {

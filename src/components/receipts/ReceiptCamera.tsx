@@ -25,7 +25,8 @@ interface ReceiptCameraProps {
 export function ReceiptCamera({ onPhoto }: ReceiptCameraProps) {
   const { CameraPreview } = useServiceContext().ports.photoCapture;
   const cameraRef = useRef<CameraHandle>(null);
-  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [isReady, setIsReady] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const pickPhoto = usePhotoPicker(onPhoto);
 
@@ -34,7 +35,7 @@ export function ReceiptCamera({ onPhoto }: ReceiptCameraProps) {
     if (cameraRef.current) onPhoto(await cameraRef.current.takePhoto());
   }, 'The photo couldn’t be taken. Try again, or type the expense in.');
 
-  if (status === 'failed') {
+  if (hasFailed) {
     return (
       <PhotoScreen title={TITLE}>
         <StateMessage
@@ -51,11 +52,11 @@ export function ReceiptCamera({ onPhoto }: ReceiptCameraProps) {
   const controls = (
     <Column gap="lg" style={styles.controls}>
       <Text variant="caption" style={styles.hint}>
-        Lay it flat, with the name and total in view.
+        Lay it flat on something dark, and fill the frame.
       </Text>
       <Row justify="space-evenly">
         <IconButton icon="image" label="Choose a photo" onPress={pickPhoto} />
-        <ShutterButton isBusy={status === 'starting' || isTakingPhoto} onPress={takePhoto} />
+        <ShutterButton isBusy={!isReady || isTakingPhoto} onPress={takePhoto} />
         <IconButton
           icon="sun"
           label={isTorchOn ? 'Turn the light off' : 'Turn the light on'}
@@ -71,8 +72,8 @@ export function ReceiptCamera({ onPhoto }: ReceiptCameraProps) {
         <CameraPreview
           ref={cameraRef}
           isTorchOn={isTorchOn}
-          onReady={() => setStatus('ready')}
-          onError={() => setStatus('failed')}
+          onReady={() => setIsReady(true)}
+          onError={() => setHasFailed(true)}
         />
         <FrameGuide />
       </View>

@@ -22,6 +22,11 @@ function listBetween(amounts: ReceiptAmount[], start: ReceiptAmount, end: Receip
   return amounts.slice(amounts.indexOf(start) + 1, amounts.indexOf(end));
 }
 
+/** A bare "Deposit" has the role of an item, because it can also be a charge for a bottle. */
+function isPaymentOrDeposit({ role, isInexact }: ReceiptAmount): boolean {
+  return role === 'payment' || (role === 'item' && isInexact);
+}
+
 /** Whether adding or subtracting taxes, tips and discounts that are printed between them turns `start` into `end`. */
 function isDerivedFrom(amounts: ReceiptAmount[], start: ReceiptAmount, end: ReceiptAmount): boolean {
   if (amounts.indexOf(end) <= amounts.indexOf(start)) return false;
@@ -56,7 +61,7 @@ function listIntermediateCents(amounts: ReceiptAmount[]): number[] {
     return filterByRole(amounts, 'total', 'charge', 'payment').some((later) => {
       const between = listBetween(amounts, total, later);
       const hasTip = filterByRole(between, 'tip').length > 0;
-      const isBeforePayment = filterByRole([...between, later], 'payment').length === 0;
+      const isBeforePayment = ![...between, later].some(isPaymentOrDeposit);
       return (
         later.amountCents !== total.amountCents &&
         (hasTip || isBeforePayment) &&
@@ -73,8 +78,8 @@ function listRemainderCents(amounts: ReceiptAmount[]): number[] {
   return totals
     .filter((balance) =>
       totals.some((total) => {
-        const paidCents = listCents(listBetween(amounts, total, balance), 'payment');
-        return paidCents.includes(total.amountCents - balance.amountCents);
+        const payments = listBetween(amounts, total, balance).filter(isPaymentOrDeposit);
+        return payments.some((payment) => payment.amountCents === total.amountCents - balance.amountCents);
       }),
     )
     .map((balance) => balance.amountCents);

@@ -2,6 +2,7 @@ import { gunzipSync } from 'fflate';
 import { createOCREngine, layoutFlags, type OCREngine, type TextItem } from 'tesseract-wasm';
 
 import type { TextLine } from '../text-line';
+import { eraseSurroundings } from './erase-surroundings';
 import { convertToGray, convertToRgba, type GrayImage, type RgbaImage, transformImage } from './gray-image';
 import { removeBackground } from './remove-background';
 import { estimateSkewRadians } from './skew';
@@ -18,9 +19,17 @@ const MIN_NUMBER_CONFIDENCE = 0.65;
 /** In multiples of the text's height. */
 const MAX_WORD_GAP = 2.5;
 const LEGIBLE_CONFIDENCE = 0.75;
-/** With fewer legible words, the photo is probably sideways or upside down. */
+/** An attempt that finds fewer legible words has failed. */
 const MIN_LEGIBLE_WORD_COUNT = 4;
-const QUARTER_TURNS = [0, 1, 3, 2];
+
+/** The page as it is, without a pattern around it, turned to each side, and upside down. */
+const ATTEMPTS: ((page: GrayImage) => GrayImage)[] = [
+  (page) => page,
+  eraseSurroundings,
+  (page) => transformImage(page, Math.PI / 2),
+  (page) => transformImage(page, -Math.PI / 2),
+  (page) => transformImage(page, Math.PI),
+];
 
 export async function createEngine(wasmBinary: Uint8Array, gzippedModel: Uint8Array): Promise<OCREngine> {
   const engine = await createOCREngine({ wasmBinary });
@@ -74,11 +83,8 @@ function joinWords(words: TextItem[]): TextLine {
 /** Returns the lines of `image` as if it were upright, or none when it is illegible in every orientation. */
 export function recognizeLines(engine: OCREngine, image: RgbaImage): TextLine[] {
   const page = removeBackground(convertToGray(image));
-  for (const turnCount of QUARTER_TURNS) {
-    const words = recognizeWords(
-      engine,
-      turnCount === 0 ? page : transformImage(page, (turnCount * Math.PI) / 2),
-    );
+  for (const adjustPage of ATTEMPTS) {
+    const words = recognizeWords(engine, adjustPage(page));
     if (countLegibleWords(words) >= MIN_LEGIBLE_WORD_COUNT) {
       // Specks and the paper's edge are read as one or two characters.
       return groupWords(words)
