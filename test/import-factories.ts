@@ -6,6 +6,18 @@ import { createImportSetup, type ImportSetup } from '@/lib/import/setup';
 import type { ServiceContext } from '@/services/context';
 import { importFile, previewImport } from '@/services/import/import-file';
 
+const RECORD_TABLES = [
+  'venues',
+  'contacts',
+  'people',
+  'bookings',
+  'booking_payments',
+  'cuts',
+  'cut_payments',
+  'money_entries',
+  'songs',
+];
+
 export async function buildImportSetup(
   kind: ImportKind,
   text: string,
@@ -25,4 +37,11 @@ export async function previewText(
 
 export async function importText(context: ServiceContext, kind: ImportKind, text: string, answers?: Answers) {
   return importFile(context, await buildImportSetup(kind, text, answers));
+}
+
+/** Every row of the tables that an import writes. */
+export function dumpRecords(context: ServiceContext) {
+  return context.database.runExclusive((connection) =>
+    Promise.all(RECORD_TABLES.map((table) => connection.executeSql(`select * from ${table} order by id`))),
+  );
 }

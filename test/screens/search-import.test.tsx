@@ -16,7 +16,7 @@ describe('search', () => {
     await typeText('Search', 'Song A');
 
     await expectLabel('Song A, Artist X');
-    await expectLabel(/^Friday night, Has Song A/);
+    await expectLabel('Friday night, Has “Song A”');
   });
 
   test('a result of a misspelled query opens its record', async () => {

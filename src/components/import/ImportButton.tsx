@@ -24,6 +24,7 @@ export function ImportButton({ preview, onImport }: ImportButtonProps) {
     <Button
       isFlexible
       label={obstacle ?? `Import ${formatRowCount(added + updated)}`}
+      variant={obstacle ? 'secondary' : 'primary'}
       icon={lockedFeature ? 'lock' : undefined}
       isDisabled={obstacle !== null}
       onPress={lockedFeature ? () => openUpgrade(lockedFeature) : onImport}

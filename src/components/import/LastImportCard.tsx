@@ -27,13 +27,6 @@ export function LastImportCard({ summary }: LastImportCardProps) {
   const today = useToday();
 
   const [undoImport, isUndoing] = useAction(async (context) => {
-    const isConfirmed = await showConfirmation({
-      title: 'Undo this import?',
-      message: `This removes what ${fileName} added, with your edits to it. Anything you’ve built on since, like a gig you invoiced or a song in a setlist, stays.`,
-      confirmLabel: 'Undo import',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
     const { keptCount } = await undoLastImport(context);
     showToast({
       message: joinParts(
@@ -43,6 +36,15 @@ export function LastImportCard({ summary }: LastImportCardProps) {
     });
   });
 
+  async function confirmUndo() {
+    const isConfirmed = await showConfirmation({
+      title: 'Undo this import?',
+      message: `This removes what ${fileName} added, with your edits to it. Anything you’ve built on since, like a gig you invoiced or a song in a setlist, stays.`,
+      confirmLabel: 'Undo import',
+      isDestructive: true,
+    });
+    if (isConfirmed) await undoImport();
+  }
   return (
     <HeroCard>
       <Column gap="xs">
@@ -76,7 +78,7 @@ export function LastImportCard({ summary }: LastImportCardProps) {
           icon="rotate-ccw"
           label="Undo"
           isBusy={isUndoing}
-          onPress={undoImport}
+          onPress={confirmUndo}
         />
       </Row>
     </HeroCard>

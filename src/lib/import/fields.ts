@@ -1,4 +1,4 @@
-export interface ImportField {
+interface ImportField {
   label: string;
   /** The headers that name the field, as `normalizeHeader` returns them. An earlier one wins. */
   headers: string[];
@@ -7,6 +7,8 @@ export interface ImportField {
 }
 
 const DIGIT = /\d/;
+/** Starts with a number, after at most a currency code: "USD 50", and not "Check 1042". */
+const AMOUNT = /^\W*([a-z]{1,3}\W*)?\d/i;
 const LETTER = /\p{L}/u;
 
 function defineField(label: string, headers: string, valuePattern?: RegExp): ImportField {
@@ -45,11 +47,18 @@ export const IMPORT_FIELDS = {
   ),
   contactName: defineField(
     'Contact',
-    'contact, contact name, contact person, booking contact, booker, talent buyer, manager, name',
+    'contact name, contact person, contact, first name, booking contact, booker, talent buyer, manager, name',
   ),
+  contactLastName: defineField('Contact’s last name', 'last name, surname'),
   contactRole: defineField('Contact’s role', 'role, contact role, position, job title, title'),
-  phone: defineField('Phone', 'phone, phone number, contact phone, telephone, tel, mobile, cell'),
-  email: defineField('E-mail', 'email, e mail, email address, e mail address, contact email, mail'),
+  phone: defineField(
+    'Phone',
+    'phone, phone number, contact phone, telephone, tel, mobile, cell, phone 1, phone 1 value',
+  ),
+  email: defineField(
+    'E-mail',
+    'email, e mail, email address, e mail address, contact email, mail, email 1, e mail 1 value',
+  ),
 
   bookingVenue: defineField('Venue', 'gig venue, venue, venue name, where, place, club, room, location'),
   bookingTitle: defineField(
@@ -70,37 +79,40 @@ export const IMPORT_FIELDS = {
   pay: defineField(
     'Pay',
     'pay, fee, gig pay, gig fee, guarantee, payment, amount, price, gross, income, earnings, rate, total',
-    DIGIT,
+    AMOUNT,
   ),
   received: defineField(
     'Paid',
     'received, amount received, amount paid, paid, payment received, payment status',
   ),
   paidDate: defineField('Date paid', 'date paid, paid date, paid on, payment date', DIGIT),
-  method: defineField('Payment method', 'method, payment method, payment type, paid by, paid via, paid with'),
+  method: defineField(
+    'Payment method',
+    'method, payment method, payment type, paid by, paid via, paid with, payment',
+  ),
   commission: defineField(
     'Commission',
     'commission %, commission rate, commission percent, agent %, commission, agent commission, agent fee, agency fee',
   ),
   lineup: defineField('Solo, duo or band', 'lineup, line up, format, solo band, type'),
   bandName: defineField('Band', 'band, band name, act, group'),
-  tips: defineField('Tips', 'tips, tip, gratuity, tip jar', DIGIT),
+  tips: defineField('Tips', 'tips, tip, gratuity, tip jar', AMOUNT),
   distance: defineField(
     'Distance',
     'miles, mileage, miles driven, distance, km, kilometers, kilometres',
     DIGIT,
   ),
 
-  amount: defineField('Amount', 'amount, total, value, sum, gross, price, payment, fee, pay', DIGIT),
+  amount: defineField('Amount', 'amount, total, value, sum, gross, price, payment, fee, pay', AMOUNT),
   moneyIn: defineField(
     'Money in',
     'income, money in, in, credit, credit amount, revenue, earnings, paid in, deposits',
-    DIGIT,
+    AMOUNT,
   ),
   moneyOut: defineField(
     'Expenses',
     'expense, expenses, money out, out, debit, debit amount, cost, costs, spent, paid out, withdrawals',
-    DIGIT,
+    AMOUNT,
   ),
   entryType: defineField('Type', 'type, kind, transaction type, income expense, in out', LETTER),
   category: defineField('Category', 'category, expense category, expense type'),

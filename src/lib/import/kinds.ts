@@ -34,6 +34,7 @@ export const FIELD_IDS_BY_KIND: Record<ImportKind, FieldId[]> = {
     'venueName',
     ...ADDRESS_FIELD_IDS,
     'contactName',
+    'contactLastName',
     'contactRole',
     'phone',
     'email',

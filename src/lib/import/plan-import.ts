@@ -30,7 +30,7 @@ import { processInSlices, type ProgressListener, scaleProgress } from './slices'
 const READING_FRACTION = 0.6;
 const TOTAL_LABEL = /^(grand |sub)?totals?:?$/i;
 
-export interface PlanRequest {
+interface PlanRequest {
   setup: ImportSetup;
   environment: ImportEnvironment;
   /** `dateRange` spans every date in the file, and is null when it has none. */

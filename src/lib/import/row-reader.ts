@@ -39,14 +39,14 @@ export class RowReader {
     return cell && getCellValue(cell);
   }
 
-  /** Records a question unless the file proves its answer. While it is open, the first option stands in. */
+  /** Records a question unless the file proves its answer. While it is open, the second option stands in. */
   askQuestion<Id extends QuestionId>(id: Id, cellText: string, suggestedAnswer?: Answer<Id>): Answer<Id> {
     const { provenAnswers, setup, questions } = this.sheet;
     const provenAnswer = provenAnswers[id];
     if (provenAnswer) return provenAnswer;
     const answer = setup.answers[id] ?? suggestedAnswer ?? null;
     if (!questions.has(id)) questions.set(id, { id, rowNumber: this.row.rowNumber, cellText, answer });
-    return answer ?? QUESTION_OPTIONS[id][0];
+    return answer ?? QUESTION_OPTIONS[id][1];
   }
 
   rejectValue(fieldId: FieldId, problem: string): never {

@@ -38,38 +38,44 @@ const OWN_EXPORTS: { kind: ImportKind; headers: string[] }[] = [
 /** In our gigs export, these columns are sums of the rows that the other two exports hold. */
 const SUMMED_FIELD_IDS: FieldId[] = ['tips', 'moneyOut', 'distance'];
 
-function countFilledCells(row: CsvRow): number {
-  return row.cells.filter(Boolean).length;
+/** In a file of one column, a title row looks like any other. */
+const MAX_LIST_TITLE_ROWS = 2;
+
+function hasSeveralCells(row: CsvRow): boolean {
+  return row.cells.filter(Boolean).length > 1;
 }
 
-/** The header is the row with the most known headers. One is enough only for the first full row. */
+/**
+ * The header is the row with the most known headers. A single one counts only where the table starts,
+ * because a song further down can be called "Time".
+ */
 function findHeader(sampleRows: CsvRow[], kind: ImportKind) {
   const knownHeaders = new Set(FIELD_IDS_BY_KIND[kind].flatMap((fieldId) => IMPORT_FIELDS[fieldId].headers));
-  const firstFullIndex = Math.max(
-    0,
-    sampleRows.findIndex((row) => countFilledCells(row) > 1),
-  );
+  const isTable = 2 * sampleRows.filter(hasSeveralCells).length >= sampleRows.length;
+  const startIndex = isTable ? sampleRows.findIndex(hasSeveralCells) : 0;
   const matchCounts = sampleRows.map(({ cells }, index) => {
     const matchCount = new Set(cells.map(normalizeHeader).filter((header) => knownHeaders.has(header))).size;
-    return matchCount > 1 || index === firstFullIndex ? matchCount : 0;
+    const isAtStart = isTable ? index === startIndex : index <= MAX_LIST_TITLE_ROWS;
+    return matchCount > 1 || isAtStart ? matchCount : 0;
   });
   const matchCount = Math.max(0, ...matchCounts);
-  return { matchCount, headerIndex: matchCount > 0 ? matchCounts.indexOf(matchCount) : firstFullIndex };
+  return { isTable, matchCount, headerIndex: matchCount > 0 ? matchCounts.indexOf(matchCount) : startIndex };
 }
 
 /** Papa's own guess fails on a title row and on decimal commas, so the best header decides. */
 function chooseDelimiter(text: string, kind: ImportKind): string {
   const trials = DELIMITERS.map((delimiter) => {
     const sampleRows = parseSampleRows(text, delimiter);
-    const { matchCount, headerIndex } = findHeader(sampleRows, kind);
-    const columnCount = sampleRows[headerIndex]?.cells.length ?? 0;
-    const alignedRowCount = sampleRows.filter(
-      (row) => columnCount > 1 && row.cells.length === columnCount,
-    ).length;
-    return { delimiter, matchCount, alignedRowCount };
+    const { isTable, matchCount, headerIndex } = findHeader(sampleRows, kind);
+    const columnCount = sampleRows[headerIndex]?.cells.length;
+    const alignedRowCount = sampleRows.filter((row) => row.cells.length === columnCount).length;
+    return { delimiter, isTable, matchCount, alignedRowCount };
   });
   trials.sort(
-    (first, second) => second.matchCount - first.matchCount || second.alignedRowCount - first.alignedRowCount,
+    (first, second) =>
+      second.matchCount - first.matchCount ||
+      Number(second.isTable) - Number(first.isTable) ||
+      second.alignedRowCount - first.alignedRowCount,
   );
   return trials[0]?.delimiter ?? ',';
 }

@@ -4,7 +4,7 @@ import type { SearchTerm } from './terms';
 const EXCERPT_LEAD_LENGTH = 24;
 const EXCERPT_LENGTH = 120;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

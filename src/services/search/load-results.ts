@@ -143,6 +143,6 @@ export async function loadResults(
   return candidates.flatMap(({ id, songTitle }) => {
     const result = resultsById.get(id);
     if (!result) return [];
-    return songTitle ? { ...result, detail: joinParts([`Has ${songTitle}`, result.detail]) } : result;
+    return songTitle ? { ...result, detail: `Has “${songTitle}”` } : result;
   });
 }

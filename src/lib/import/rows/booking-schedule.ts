@@ -6,6 +6,7 @@ import { splitDateTime } from '../values/dates';
 import { type ClockTime, parseTimeRange, resolveTimes } from '../values/times';
 
 const TIME_PROBLEM = 'isn’t a time like 8:00 PM or 20:00.';
+const MIDNIGHT = /^(0?0:00[:.0]*|12:00(:00)? AM)$/;
 const STARTS_WITH_DATE = /^\d+[-/.]\d+[-/.]\d+[T\s]|^\D*\d.*\b\d{4},?\s.*:/;
 
 /** The cell can hold a date before its time. */
@@ -14,8 +15,7 @@ function readTimes(reader: RowReader, fieldId: FieldId): ClockTime[] {
   const timeText =
     fieldId === 'date' || STARTS_WITH_DATE.test(cellText) ? splitDateTime(cellText).timeText : cellText;
   // A spreadsheet writes midnight after a date that has no time.
-  if (timeText === '' || (fieldId === 'date' && /^(0?0:00[:.0]*(Z|\+00:00)?|12:00(:00)? AM)$/.test(timeText)))
-    return [];
+  if (timeText === '' || (fieldId === 'date' && MIDNIGHT.test(timeText))) return [];
 
   const times = parseTimeRange(timeText) ?? reader.rejectValue(fieldId, TIME_PROBLEM);
   const isIsoTimestamp = /^\d{4}-\d\d-\d\d/.test(cellText);

@@ -31,14 +31,13 @@ const TYPE_PATTERNS: Record<RowType, RegExp> = {
 };
 
 /** What a row's amount becomes when the row names no gig to hold it. */
-const KINDS_BY_TYPE: Record<RowType, CashKind | null> = {
+const KINDS_BY_TYPE: Record<Exclude<RowType, 'mileage'>, CashKind> = {
   gigPay: 'income',
   commission: 'expense',
   cutPayment: 'expense',
   tip: 'tip',
   income: 'income',
   expense: 'expense',
-  mileage: null,
 };
 
 export type EntryFields = Pick<MoneyEntry, 'kind' | 'date'> & Partial<Omit<MoneyEntry, 'id'>>;
@@ -67,61 +66,69 @@ export interface EntryRow {
 export type MoneyRow = PaymentRow | EntryRow;
 
 interface SignConvention {
-  /** Expenses are written with a minus sign, so that one without it is a refund. */
-  areExpensesNegative: boolean;
+  /** The sign that most of the file's expenses have, or 0 for a tie. One with the other sign is a refund. */
+  expenseSign: number;
   hasNegativeAmounts: boolean;
 }
 
 function readType(reader: RowReader): RowType | null {
-  const typeText = reader.getValue('entryType');
-  const categoryText = reader.getValue('category');
   return (
-    classifyText(typeText, TYPE_PATTERNS) ??
-    classifyText(categoryText, TYPE_PATTERNS) ??
-    (classifyText(categoryText || typeText, CATEGORY_PATTERNS) && 'expense')
+    classifyText(reader.getValue('entryType'), TYPE_PATTERNS) ??
+    classifyText(reader.getValue('category'), TYPE_PATTERNS)
   );
 }
 
+function readCategory(reader: RowReader) {
+  return classifyText(reader.getValue('category') || reader.getValue('entryType'), CATEGORY_PATTERNS);
+}
+
+function toExpenseCents(signedCents: number, { expenseSign }: SignConvention): number {
+  return expenseSign < 0 ? -signedCents : signedCents;
+}
+
 async function detectSignConvention(sheet: Sheet): Promise<SignConvention> {
-  if (sheet.setup.isOwnExport) return { areExpensesNegative: true, hasNegativeAmounts: true };
+  if (sheet.setup.isOwnExport) return { expenseSign: -1, hasNegativeAmounts: true };
   const amounts: { isExpense: boolean; sign: number }[] = [];
   await processInSlices(sheet.rows, (rows) => {
     for (const reader of rows.map((row) => new RowReader(sheet, row))) {
       const moneyOutText = reader.getValue('moneyOut');
       const text = moneyOutText || reader.getValue('amount');
       if (!/[1-9]/.test(text)) continue;
-      const isExpense = moneyOutText !== '' || readType(reader) === 'expense';
-      amounts.push({ isExpense, sign: isNegativeNumber(text) ? -1 : 1 });
+      const type = readType(reader) ?? (readCategory(reader) && 'expense');
+      amounts.push({
+        isExpense: moneyOutText !== '' || type === 'expense',
+        sign: isNegativeNumber(text) ? -1 : 1,
+      });
     }
   });
   return {
-    areExpensesNegative: sumBy(amounts, ({ isExpense, sign }) => (isExpense ? sign : 0)) < 0,
+    expenseSign: Math.sign(sumBy(amounts, ({ isExpense, sign }) => (isExpense ? sign : 0))),
     hasNegativeAmounts: amounts.some(({ sign }) => sign < 0),
   };
 }
 
-/** Reads the "Amount" column. */
+/** What an amount without a minus sign is, in a row that has no type. */
+function inferPositiveKind(reader: RowReader, signs: SignConvention): 'income' | 'expense' {
+  const cellText = reader.getValue('amount');
+  if (signs.hasNegativeAmounts)
+    return reader.askQuestion('positiveAmounts', cellText, signs.expenseSign > 0 ? 'expense' : 'income');
+  return readCategory(reader) ? 'expense' : reader.askQuestion('positiveAmounts', cellText);
+}
+
 function readAmount(reader: RowReader, type: RowType | null, signs: SignConvention): CashAmount | null {
-  const kind = type && KINDS_BY_TYPE[type];
   // The amount beside a distance is its deduction, which the app derives.
-  if (!kind && (type === 'mileage' || reader.readDistanceMiles() > 0)) return null;
+  if (type === 'mileage' || (!type && reader.readDistanceMiles() > 0 && !readCategory(reader))) return null;
 
   const signedCents = reader.readSignedCents('amount');
   if (!signedCents) return null;
-  if (kind)
-    return {
-      kind,
-      amountCents: kind === 'expense' && signs.areExpensesNegative ? -signedCents : signedCents,
-    };
-
-  const positiveKind = reader.askQuestion(
-    'positiveAmounts',
-    reader.getValue('amount'),
-    signs.hasNegativeAmounts ? 'income' : undefined,
-  );
-  return positiveKind === 'income' && signedCents < 0
+  if (type) {
+    const kind = KINDS_BY_TYPE[type];
+    return { kind, amountCents: kind === 'expense' ? toExpenseCents(signedCents, signs) : signedCents };
+  }
+  const kind = inferPositiveKind(reader, signs);
+  return kind === 'income' && signedCents < 0
     ? { kind: 'expense', amountCents: -signedCents }
-    : { kind: positiveKind, amountCents: signedCents };
+    : { kind, amountCents: signedCents };
 }
 
 function readCashEntry(
@@ -130,8 +137,7 @@ function readCashEntry(
   { kind, amountCents }: CashAmount,
 ): EntryFields {
   const categoryText = reader.readName('category');
-  const category =
-    kind === 'expense' ? classifyText(categoryText || reader.getValue('entryType'), CATEGORY_PATTERNS) : null;
+  const category = kind === 'expense' ? readCategory(reader) : null;
   const isCategoryUnknown =
     !category && !/^other$/i.test(categoryText) && !classifyText(categoryText, TYPE_PATTERNS);
   return {
@@ -180,7 +186,7 @@ function readMoneyRow(reader: RowReader, signs: SignConvention): MoneyRow {
     { kind: type === 'tip' ? 'tip' : 'income', amountCents: reader.readUnsignedCents('moneyIn') ?? 0 },
     {
       kind: 'expense',
-      amountCents: (reader.readSignedCents('moneyOut') ?? 0) * (signs.areExpensesNegative ? -1 : 1),
+      amountCents: toExpenseCents(reader.readSignedCents('moneyOut') ?? 0, signs),
     },
     { kind: 'tip', amountCents: reader.readUnsignedCents('tips') ?? 0 },
   ];

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../calendar-date';
 import type { ContactInput } from '../../contact';
-import { emailField, phoneField } from '../../fields';
+import { emailField, optionalNameField, phoneField } from '../../fields';
 import { MAX_AMOUNT_CENTS } from '../../money';
 import { joinParts } from '../../text';
 import { venueFormSchema, type VenueInput, type VenueStatus } from '../../venue';
@@ -58,7 +58,10 @@ export function readVenueRow(reader: RowReader): VenueRow {
   const lastOutreachDate = readOrRemark('lastOutreachDate', (text) => reader.parseDateText(text));
   const phone = readOrRemark('phone', (text) => phoneField.safeParse(text).data) ?? '';
   const email = readOrRemark('email', (text) => emailField.safeParse(text).data) ?? '';
-  const contactName = reader.readName('contactName') || ((phone || email) && 'Booking contact');
+  const fullName = joinParts([reader.readName('contactName'), reader.readName('contactLastName')], ' ');
+  const contactName =
+    reader.readFormField('contactName', optionalNameField, fullName) ||
+    ((phone || email) && 'Booking contact');
   const outdoorText = reader.getValue('isOutdoor');
 
   return {

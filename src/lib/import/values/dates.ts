@@ -12,6 +12,8 @@ const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(' ');
 
 const TIME_SUFFIX = /(?:(?<=\d)T|,?\s+(?:at\s+|@\s*)?)(\d{1,2}(?::\d\d|\s*[ap]\.?m\b).*)$/i;
+/** Only after "T" or seconds, because "20:00-05:00" alone is a range. */
+const UTC_OFFSET = /(T\d\d:\d\d|\d\d:\d\d:\d\d(?:\.\d+)?) ?(?:Z|[+-]\d\d:?\d\d)$/;
 const WEEKDAY = /\(?\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,)]*/;
 const YEAR_FIRST = /^(\d{4})[-/. ]+(\d{1,2})[-/. ]+(\d{1,2})\.?$|^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+(\d{4}|\d\d)$/;
@@ -20,9 +22,9 @@ const NAME_THEN_DAY = /^([a-z]{3,})[-/. ]*(\d{1,2})(?:st|nd|rd|th)?[-/., ']+(\d{
 /** A spreadsheet's unformatted date, from 1982 to 2064: the days since December 30, 1899. */
 const SERIAL_NUMBER = /^[345]\d{4}(\.\d+)?$/;
 
-/** "2024-11-15T20:00" gives "2024-11-15" and "20:00". */
+/** "2024-11-15T20:00" gives "2024-11-15" and "20:00". A UTC offset is dropped, so the time stays as written. */
 export function splitDateTime(text: string): { dateText: string; timeText: string } {
-  const match = TIME_SUFFIX.exec(text);
+  const match = TIME_SUFFIX.exec(text.replace(UTC_OFFSET, '$1'));
   return { dateText: text.slice(0, match?.index), timeText: match?.[1] ?? '' };
 }
 

@@ -4,10 +4,11 @@ import type { Answer } from '../questions';
 const HALF_DAY_MINUTES = 720;
 const DAY_MINUTES = 1_440;
 
-const TIME = /^(\d{1,2})(?:[:.h]?([0-5]\d)(?::\d\d(?:\.\d+)?)?)?\s*(?:([ap])\.?\s*m?\.?|h|z)?$/;
+const TIME = /^(\d{1,2})(?:[:.h]?([0-5]\d)(?::\d\d(?:\.\d+)?)?)?\s*(?:([ap])\.?\s*m?\.?|h)?$/;
 const RANGE_SEPARATOR = /\s*[-–—]\s*|\s+(?:to|until|till?)\s+/;
-/** Only after seconds, because "20:00-05:00" is also a range. */
-const UTC_OFFSET = /^(\d\d:\d\d:\d\d(?:\.\d+)?)[+-]\d\d:?\d\d$|^(\d\d:\d\d)\+\d\d:?\d\d$/;
+const ZONE_ABBREVIATION = / (utc|[a-z]{1,3}t)$/;
+/** "9pm till late". */
+const OPEN_END = /^(late|close|closing|\?+)$/;
 
 export interface ClockTime {
   minutesOfDay: number;
@@ -33,14 +34,15 @@ function parseTime(text: string): ClockTime | null {
   };
 }
 
-/** Parses one time, or a range of two. A UTC offset is dropped, so the time stays as written. */
+/** Parses one time, or a range of two. A zone is dropped, so the time stays as written. */
 export function parseTimeRange(text: string): ClockTime[] | null {
   const times = text
     .toLowerCase()
-    .replace(UTC_OFFSET, '$1$2')
+    .replace(ZONE_ABBREVIATION, '')
     .replace(/(12\s*)?noon/, '12pm')
     .replace(/(12\s*)?midnight/, '12am')
     .split(RANGE_SEPARATOR)
+    .filter((part) => !OPEN_END.test(part))
     .map(parseTime);
   return times.length <= 2 && times.every((time) => time !== null) ? times : null;
 }
