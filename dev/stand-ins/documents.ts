@@ -21,4 +21,5 @@ export const documents: Documents = {
   },
   sharePdf: ({ html }) => printHtml(html),
   printHtml,
+  deleteSharedFiles: async () => document.getElementById(PRINT_FRAME_ID)?.remove(),
 };

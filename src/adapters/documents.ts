@@ -16,15 +16,23 @@ const margins = {
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
-/** The receiving app can read a file after the share resolves, so each share removes the previous one's file. */
-function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared-documents');
+function getShareDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared-documents');
+}
+
+function deleteSharedFiles() {
+  const directory = getShareDirectory();
   if (directory.exists) directory.delete();
-  directory.create();
-  return new File(directory, fileName);
+}
+
+function prepareSharedFile(fileName: string): File {
+  deleteSharedFiles();
+  getShareDirectory().create();
+  return new File(getShareDirectory(), fileName);
 }
 
 export const documents: Documents = {
+  deleteSharedFiles: async () => deleteSharedFiles(),
   async shareCsv({ fileName, text }) {
     const file = prepareSharedFile(fileName);
     file.write(text);

@@ -10,7 +10,8 @@ import { Text } from './Text';
 /** Longer amounts take a smaller size, to fit a 320-point screen. */
 function getVariant(amount: string): TextVariant {
   if (amount.length <= 9) return 'figure';
-  return amount.length <= 11 ? 'title' : 'subtitle';
+  if (amount.length <= 10) return 'title';
+  return amount.length <= 13 ? 'subtitle' : 'heading';
 }
 
 interface FigureProps {

@@ -5,4 +5,6 @@ export interface Documents {
   sharePdf(document: { fileName: string; html: string }): Promise<void>;
   /** Opens the system's print dialog. */
   printHtml(html: string): Promise<void>;
+  /** The receiving app can read a file after the share resolves, so it stays until this call or the next share. */
+  deleteSharedFiles(): Promise<void>;
 }

@@ -19,5 +19,7 @@ const JOB_STARTERS: ((context: ServiceContext) => AppJob)[] = [
 ];
 
 export function startJobs(context: ServiceContext): AppJob[] {
+  // An export from the previous run can hold tax IDs.
+  context.ports.documents.deleteSharedFiles().catch(console.warn);
   return JOB_STARTERS.map((startJob) => startJob(context));
 }

@@ -8,6 +8,10 @@ export function createFakeDocuments() {
     shareCsv: async (document) => void sharedCsvs.push(document),
     sharePdf: async (document) => void sharedPdfs.push(document),
     printHtml: async (html) => void printedPages.push(html),
+    async deleteSharedFiles() {
+      sharedCsvs.length = 0;
+      sharedPdfs.length = 0;
+    },
   };
   return { ...documents, sharedCsvs, sharedPdfs, printedPages };
 }
