@@ -39,7 +39,7 @@ export async function typeText(label: string, text: string) {
 }
 
 export async function setSwitch(label: string, isOn: boolean) {
-  fireEvent(await screen.findByRole('switch', { name: label }), 'valueChange', isOn);
+  fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
   await advanceTime();
 }
 
