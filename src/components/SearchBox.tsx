@@ -1,22 +1,28 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, surface, textStyles } from '@/theme';
 
 import { Row } from './Flex';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { TextButton, type TextButtonProps } from './TextButton';
 
 interface SearchBoxProps {
   placeholder: string;
   value: string;
   onChange: (text: string) => void;
   autoFocus?: boolean;
+  icon?: IconName;
+  /** Displayed in place of Clear while the box is empty. */
+  emptyAction?: TextButtonProps;
+  inputProps?: TextInputProps;
 }
 
-export function SearchBox({ placeholder, value, onChange, autoFocus }: SearchBoxProps) {
+export function SearchBox(props: SearchBoxProps) {
+  const { placeholder, value, onChange, autoFocus, icon = 'search', emptyAction, inputProps } = props;
   return (
-    <Row gap="sm" style={styles.box}>
-      <Icon name="search" color="textSecondary" size={18} />
+    <Row gap="sm" style={[styles.box, value === '' && styles.emptyBox]}>
+      <Icon name={icon} color="textSecondary" size={18} />
       <TextInput
         aria-label={placeholder}
         placeholder={placeholder}
@@ -30,17 +36,20 @@ export function SearchBox({ placeholder, value, onChange, autoFocus }: SearchBox
         enterKeyHint="search"
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...inputProps}
         style={styles.input}
       />
       {value !== '' && (
         <IconButton icon="x" label="Clear search" variant="plain" onPress={() => onChange('')} />
       )}
+      {value === '' && emptyAction && <TextButton {...emptyAction} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   box: { ...surface, borderRadius: radii.pill, paddingLeft: spacing.lg },
+  emptyBox: { paddingRight: spacing.lg },
   input: {
     ...textStyles.input,
     flex: 1,

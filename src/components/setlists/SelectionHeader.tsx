@@ -5,8 +5,8 @@ import { spacing } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { HeaderBar } from '../screen/HeaderBar';
+import { useAndroidBack } from '../screen/use-android-back';
 import { Text } from '../Text';
-import { useAndroidBack } from './use-android-back';
 
 interface SelectionHeaderProps {
   selectedCount: number;

@@ -18,7 +18,7 @@ import { StageSongList } from './StageSongList';
 import { SwipeArea } from './SwipeArea';
 import { ToastHost } from '../overlays/ToastHost';
 import { goBack } from '../screen/navigation';
-import { useAndroidBack } from '../setlists/use-android-back';
+import { useAndroidBack } from '../screen/use-android-back';
 import { listSongCues } from '../songs/SongBadges';
 
 const LEAVE_TOAST = { message: 'Go back again to leave stage mode' };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { Setlist } from '@/lib/setlists/setlist';
 import { normalizeText } from '@/lib/text';
@@ -8,13 +8,10 @@ import { createSongInSection } from '@/services/setlists/edit-setlist';
 import { suggestSongs } from '@/services/songs/songs';
 import { useAction } from '@/state/actions';
 import { openSongPicker, showUndoToast } from '@/state/setlists';
-import { colors, MAX_FONT_SCALE, radii, sizes, spacing, surface, textStyles } from '@/theme';
 
-import { Column, Row } from '../../Flex';
+import { Column } from '../../Flex';
 import { playSuccessHaptic } from '../../haptics';
-import { Icon } from '../../Icon';
-import { IconButton } from '../../IconButton';
-import { TextButton } from '../../TextButton';
+import { SearchBox } from '../../SearchBox';
 import { addSongsWithUndo } from '../add-songs';
 import { SectionChips } from './SectionChips';
 import { SongSuggestions } from './SongSuggestions';
@@ -60,35 +57,23 @@ export function AddSongField({ setlist, onFocus }: AddSongFieldProps) {
 
   return (
     <Column gap="md">
-      <Row gap="sm" style={[styles.box, text === '' && styles.emptyBox]}>
-        <Icon name="plus" color="textSecondary" size={18} />
-        <TextInput
-          aria-label="Add a song"
-          placeholder="Add a song"
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
-          value={text}
-          onChangeText={setText}
-          onFocus={onFocus}
-          onSubmitEditing={submitTitle}
-          submitBehavior="submit"
-          autoCorrect={false}
-          autoCapitalize="words"
-          enterKeyHint="done"
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.input}
-        />
-        {text === '' ? (
-          <TextButton
-            label="Browse"
-            accessibilityLabel="Browse your songs"
-            onPress={() => openSongPicker(setlist.id)}
-          />
-        ) : (
-          <IconButton icon="x" label="Clear title" variant="plain" onPress={() => setText('')} />
-        )}
-      </Row>
+      <SearchBox
+        icon="plus"
+        placeholder="Add a song"
+        value={text}
+        onChange={setText}
+        emptyAction={{
+          label: 'Browse',
+          accessibilityLabel: 'Browse your songs',
+          onPress: () => openSongPicker(setlist.id),
+        }}
+        inputProps={{
+          onFocus,
+          onSubmitEditing: () => submitTitle(),
+          submitBehavior: 'submit',
+          enterKeyHint: 'done',
+        }}
+      />
       {title !== '' && section && (
         <>
           <SectionChips sections={setlist.sections} selectedId={section.id} onSelect={setSectionId} />
@@ -98,17 +83,3 @@ export function AddSongField({ setlist, onFocus }: AddSongFieldProps) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { ...surface, borderRadius: radii.pill, paddingLeft: spacing.lg },
-  emptyBox: { paddingRight: spacing.lg },
-  input: {
-    ...textStyles.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.input - 2,
-    color: colors.textPrimary,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-});

@@ -19,11 +19,11 @@ import { PagedList } from '../../PagedList';
 import { RowGroup } from '../../RowGroup';
 import { Screen } from '../../screen/Screen';
 import { ScreenHeader } from '../../screen/ScreenHeader';
+import { useAndroidBack } from '../../screen/use-android-back';
 import { SectionHeader } from '../../SectionHeader';
 import { SongRow } from '../../songs/SongRow';
 import { TuningField } from '../../songs/TuningField';
 import { Text } from '../../Text';
-import { useAndroidBack } from '../use-android-back';
 
 const NEW_STATUS = { label: 'New', color: 'date' } as const;
 const MATCHED_STATUS = { label: 'Matched', color: 'income' } as const;
