@@ -17,6 +17,7 @@ export const mapColors = {
   townLabel: '#A59BC0',
   pinBorder: '#FFFFFF',
   creditBackground: `${colors.screenBackground}CC`,
+  scrim: `${colors.screenBackground}73`,
   fanBackground: `${colors.sheetBackground}F0`,
 };
 

@@ -50,7 +50,7 @@ captureStates([
   { ...PICKER, name: 'map-picker' },
   { ...PICKER, name: 'map-picker-exact', path: '/map/pin-picker?venueId=venue-0' },
   { ...PICKER, name: 'map-picker-extreme', dataSetName: 'extreme' },
-  { ...PICKER, name: 'map-picker-permission', taps: ['I’m here now'] },
+  { ...PICKER, name: 'map-picker-located', taps: ['I’m here now'] },
   { name: 'map-picker-unavailable', path: PICKER.path, beforeOpen: blockBasemap },
   { name: 'map-picker-missing', path: '/map/pin-picker?venueId=deleted' },
 ]);

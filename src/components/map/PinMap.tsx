@@ -53,7 +53,7 @@ export function PinMap({ venues, onAddVenue, onFailure }: PinMapProps) {
           icon="map"
           color="booked"
           title="Put your rooms on the map"
-          message="Every venue gets a pin that shows where things stand."
+          message="See where you’ve played, where you’re booked and who to call next."
           action={{ label: 'Add a venue', onPress: onAddVenue }}
         />
       );

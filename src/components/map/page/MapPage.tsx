@@ -66,7 +66,7 @@ export default function MapPage(props: MapPageProps) {
       <div ref={containerRef} className="map-container" />
       {map && <StreetNotice map={map} />}
       {map && onOpenVenues && <PinLayer map={map} pins={pins} onOpenVenues={onOpenVenues} />}
-      {map && (
+      {map && (pins.length > 0 || onCameraChange) && (
         <MapControls map={map} onFitVenues={pins.length > 0 ? () => applyFraming(map, framing) : undefined} />
       )}
     </div>

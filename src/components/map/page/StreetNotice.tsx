@@ -13,7 +13,7 @@ interface StreetNoticeProps {
 }
 
 function areStreetsMissing(map: MapLibreMap): boolean {
-  if (map.getZoom() < NEIGHBORHOOD_ZOOM) return false;
+  if (Math.round(map.getZoom()) < NEIGHBORHOOD_ZOOM) return false;
   return map.querySourceFeatures('streets', { sourceLayer: 'edges' }).length === 0;
 }
 
@@ -23,7 +23,7 @@ export function StreetNotice({ map }: StreetNoticeProps) {
   useMapEvent(map, 'idle', () => setIsVisible(areStreetsMissing(map)));
   if (!isVisible) return null;
   return (
-    <Text variant="caption" style={styles.notice}>
+    <Text variant="badge" color="textSecondary" style={styles.notice}>
       Streets aren’t available here right now
     </Text>
   );

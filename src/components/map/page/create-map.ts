@@ -12,7 +12,9 @@ import type { TileAddress } from '@/lib/map/tiles';
 import { fontFamilies } from '@/theme';
 
 import { MAP_STYLE, MARKER_IMAGE_ID } from './map-style';
+import { iconFontAsset } from '../../Icon';
 
+/** The WebView does not share the app's fonts, so text on the page can use only these. */
 const LABEL_FONTS = {
   [fontFamilies.medium]: InterTight_500Medium,
   [fontFamilies.semibold]: InterTight_600SemiBold,
@@ -59,7 +61,8 @@ async function addTileProtocols({ readBasemap, loadStreetTile }: TileLoaders) {
 
 /** MapLibre draws each glyph once, so the fonts must be ready first. On WebKit, expo-font does not wait. */
 async function loadLabelFonts() {
-  await loadFonts(LABEL_FONTS);
+  // Adding the icon font later would reload the others.
+  await loadFonts({ ...LABEL_FONTS, ...iconFontAsset });
   await Promise.all(Object.keys(LABEL_FONTS).map((fontFamily) => document.fonts.load(`1em ${fontFamily}`)));
 }
 
@@ -86,8 +89,9 @@ export async function createMap(container: HTMLElement, loaders: TileLoaders, fr
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.on('error', (event) => {
-    // Missing street tiles are normal offline.
-    if (!('sourceId' in event && event.sourceId === 'streets')) console.warn(event.error);
+    // Missing street tiles are normal offline. MapLibre needs another frame to become idle after one.
+    if ('sourceId' in event && event.sourceId === 'streets') map.triggerRepaint();
+    else console.warn(event.error);
   });
 
   await map.once('style.load');

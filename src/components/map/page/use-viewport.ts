@@ -7,7 +7,7 @@ import { projectToPixels } from '@/lib/map/clusters';
 
 import { useMapEvent } from './use-map-event';
 
-const ZOOM_STEP = 0.25;
+const ZOOM_STEP = 0.75;
 const PAN_STEP_PIXELS = 64;
 
 /** The edges are in world pixels at `zoom`. */
@@ -23,8 +23,7 @@ function roundDown(value: number, step: number): number {
   return Math.floor(value / step) * step;
 }
 
-function readViewport(map: MapLibreMap): Viewport {
-  const zoom = roundDown(map.getZoom(), ZOOM_STEP);
+function readViewport(map: MapLibreMap, zoom: number): Viewport {
   const bounds = map.getBounds();
   const topLeft = projectToPixels({ latitude: bounds.getNorth(), longitude: bounds.getWest() }, zoom);
   const bottomRight = projectToPixels({ latitude: bounds.getSouth(), longitude: bounds.getEast() }, zoom);
@@ -37,13 +36,17 @@ function readViewport(map: MapLibreMap): Viewport {
   };
 }
 
-/** The visible area with a margin. It changes in steps, so that a gesture does not render on every frame. */
+/** The visible area with a margin. During a gesture it changes in steps, so that few frames render. */
 export function useViewport(map: MapLibreMap): Viewport {
-  const [viewport, setViewport] = useState(() => readViewport(map));
-  useMapEvent(map, 'move', () => {
-    const nextViewport = readViewport(map);
+  const [viewport, setViewport] = useState(() => readViewport(map, map.getZoom()));
+
+  function updateViewport(minZoomChange: number) {
+    const hasZoomed = Math.abs(map.getZoom() - viewport.zoom) >= minZoomChange;
+    const nextViewport = readViewport(map, hasZoomed ? map.getZoom() : viewport.zoom);
     setViewport((current) => (isShallowEqual(current, nextViewport) ? current : nextViewport));
-  });
+  }
+  useMapEvent(map, 'move', () => updateViewport(ZOOM_STEP));
+  useMapEvent(map, 'moveend', () => updateViewport(0));
   return viewport;
 }
 
