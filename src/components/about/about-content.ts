@@ -23,13 +23,13 @@ export const DATA_FLOWS: DataFlow[] = [
     icon: 'cloud-drizzle',
     title: 'Weather for outdoor gigs',
     description:
-      'The venue’s position and the start time go to our server. It rounds the position to about 7 miles (11 km), asks its weather service about that area, and keeps the forecast.',
+      'The venue’s position and the start time go to our server. It rounds the position to about 7 miles (11 km), asks its weather service about that area, and keeps the forecast for up to two hours.',
   },
   {
     icon: 'lock',
-    title: 'Backup, if you turn it on',
+    title: 'Backup, with Premium',
     description:
-      'Your records, settings, tax IDs and, if you choose, receipt photos are encrypted on this phone first. We can see their size and date, but we can’t read them. Your recovery code is never sent.',
+      'Unless you turn it off, your records, settings, tax IDs and receipt photos go to our server, encrypted on this phone first. We can see their size and date, but we can’t read them. Your recovery code is never sent.',
   },
   {
     icon: 'hash',
@@ -69,6 +69,16 @@ export const CREDITS: Credit[] = [
     url: 'https://www.naturalearthdata.com',
   },
   { title: 'US Census Bureau', subtitle: 'State borders · Public domain', url: 'https://www.census.gov' },
+  {
+    title: 'zipcodes',
+    subtitle: 'US ZIP code locations · BSD',
+    url: 'https://github.com/bluehive-health/zipcodes',
+  },
+  {
+    title: 'Timezone Boundary Builder',
+    subtitle: 'Time zones · ODbL',
+    url: 'https://github.com/evansiroky/timezone-boundary-builder',
+  },
   { title: 'Open-Meteo.com', subtitle: 'Weather data · CC BY 4.0', url: 'https://open-meteo.com' },
   { title: 'MapLibre GL JS', subtitle: 'Map drawing · BSD 3-Clause', url: 'https://maplibre.org' },
   { title: 'Valhalla', subtitle: 'Drive times · MIT', url: 'https://github.com/valhalla/valhalla' },

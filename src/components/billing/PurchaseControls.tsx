@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { type PaidTier, TIER_LABELS } from '@/lib/tiers';
 import { usePurchases } from '@/state/billing';
-import { useTier } from '@/state/tier';
 import { colors, radii } from '@/theme';
 
 import { Button } from '../Button';
@@ -19,7 +18,6 @@ interface PurchaseControlsProps {
 }
 
 export function PurchaseControls({ tier, checkout, isOnHero, isOnSale }: PurchaseControlsProps) {
-  const currentTier = useTier();
   const status = usePurchases()[tier];
   const attempt = checkout.attempt?.tier === tier ? checkout.attempt : null;
   const isPurchasing = checkout.isPurchasing && attempt !== null;
@@ -38,9 +36,9 @@ export function PurchaseControls({ tier, checkout, isOnHero, isOnSale }: Purchas
           <Notice {...notice} />
         </View>
       )}
-      {currentTier === 'premium' && (
+      {tier === 'business' && (
         <Text variant="caption" color={isOnHero ? 'onHero' : 'textSecondary'}>
-          Business is a separate purchase. Its price is the same with or without Premium.
+          It costs the same whether or not you already own Premium.
         </Text>
       )}
     </>

@@ -37,8 +37,8 @@ export function getStatusNotice(tier: PaidTier, status: PurchaseStatus): NoticeC
   if (status === 'pending') {
     return {
       icon: 'clock',
-      title: `${TIER_LABELS[tier]} is on its way`,
-      message: 'It unlocks as soon as your payment is approved.',
+      title: `${TIER_LABELS[tier]} is waiting for approval`,
+      message: 'It unlocks as soon as your payment goes through.',
     };
   }
   if (status === 'revoked') {
