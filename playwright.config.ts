@@ -18,6 +18,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'test/browser', testMatch: '*.spec.ts' },
+    { name: 'export', testDir: 'test/export', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.spec.ts' },
   ],
   webServer: {
