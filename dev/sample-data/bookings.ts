@@ -92,10 +92,12 @@ function planRandomBooking(
   bands: Band[],
   index: number,
 ): BookingPlan {
-  const venue = random.pickItem(venues);
+  const venueIndex = random.getInteger(0, venues.length - 1);
+  const venue = getCyclicItem(venues, venueIndex);
+  const hasOnlyPastGigs = venue.id === FOLLOW_UP_VENUE_ID || venueIndex % 4 === 1;
   const anyDayOffset = random.getInteger(
     -Math.round(size.yearCount * 365),
-    venue.id === FOLLOW_UP_VENUE_ID ? -30 : FUTURE_DAY_COUNT,
+    hasOnlyPastGigs ? -30 : FUTURE_DAY_COUNT,
   );
   const weekendDayOffset =
     anyDayOffset +
