@@ -6,7 +6,7 @@ export type StoreFailure = 'cancelled' | 'refused' | 'offline' | 'unavailable';
 
 export type PurchaseOutcome = 'purchased' | 'pending' | StoreFailure;
 
-export interface PriceList {
+interface PriceList {
   /** Formatted by the store, in the currency of the user's account. A product not on sale is absent. */
   prices: Partial<Record<PaidTier, string>>;
   /** Why `prices` is empty. */

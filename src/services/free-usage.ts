@@ -3,7 +3,7 @@ import { FEATURE_RULES } from '@/lib/tiers';
 import { type LimitedFeature, RECORD_COUNTERS } from './access';
 import type { ServiceContext } from './context';
 
-export interface FreeUsage {
+interface FreeUsage {
   feature: LimitedFeature;
   recordCount: number;
   freeLimit: number;

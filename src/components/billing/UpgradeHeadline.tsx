@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTier } from '@/state/tier';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { BrandMark } from '../BrandMark';
 import { Column, Row } from '../Flex';
@@ -10,6 +10,7 @@ import { Text } from '../Text';
 
 export function UpgradeHeadline() {
   const ownsEverything = useTier() === 'business';
+  const { width } = useWindowDimensions();
   return (
     <Column gap="xs" style={styles.headline}>
       <Row gap="sm">
@@ -17,7 +18,7 @@ export function UpgradeHeadline() {
           <Text variant="title">{ownsEverything ? 'Thank you.' : 'Pay once.'}</Text>
           <GradientText variant="title">{ownsEverything ? 'It’s all yours.' : 'Gig for years.'}</GradientText>
         </Column>
-        <BrandMark size={60} />
+        {width >= sizes.narrowScreen && <BrandMark size={60} />}
       </Row>
       <Text color="textSecondary">No subscription, no account, no ads.</Text>
     </Column>
