@@ -38,6 +38,6 @@ export function classifyText<Key extends string>(
   patterns: Partial<Record<Key, RegExp>>,
 ): Key | null {
   if (text === '') return null;
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeText(text).replace(/\.$/, '');
   return (Object.keys(patterns) as Key[]).find((key) => patterns[key]?.test(normalizedText)) ?? null;
 }

@@ -152,7 +152,7 @@ describe('amounts', () => {
 
   test.each([
     ['Type;Amount', ['Expense;20', 'Expense;30', 'Expense;-5']],
-    ['Type;Amount', ['Debit;-20', 'Debit;-30', 'Expense;5']],
+    ['Type;Amount', ['Debit;-20', 'DEBIT.;-30', 'Expense;5']],
     ['Category;Amount', ['Gas;20', 'Strings;30', 'Gear;(5)']],
     ['Income;Expense', [';20', ';30', ';-5']],
   ])('reads %s with %j as two expenses and a refund', async (header, cells) => {
