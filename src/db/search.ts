@@ -1,10 +1,10 @@
-import { between, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Page } from '@/lib/page';
 import type { Candidate } from '@/lib/search/ranking';
 import type { SearchSource } from '@/lib/search/results';
-import type { SearchTerm } from '@/lib/search/terms';
+import { listTextTerms, type SearchTerm } from '@/lib/search/terms';
 
 import { orderByDistanceFrom } from './booking-conditions';
 import type { Db } from './database';
@@ -48,6 +48,14 @@ function matchSpellings(text: SQLWrapper, { spellings }: SearchTerm) {
   return or(...spellings.map((spelling) => sql`instr(${text}, ${spelling})`));
 }
 
+function matchVenueName({ spellings }: SearchTerm) {
+  return or(
+    ...spellings.map(
+      (spelling) => sql`instr(${venues.searchText}, ${spelling}) between 1 and length(${venues.name})`,
+    ),
+  );
+}
+
 function matchAmount(amountCents: SQLWrapper, { amountRange }: SearchTerm) {
   return amountRange
     ? between(sql`abs(${amountCents})`, amountRange.minCents, amountRange.maxCents)
@@ -58,22 +66,32 @@ function matchTerm(source: SearchSource, term: SearchTerm) {
   const textCondition = matchSpellings(TABLES[source].searchText, term);
   if (source === 'entries') return or(textCondition, matchAmount(moneyEntries.amountCents, term));
   if (source !== 'bookings') return textCondition;
-  // Cutting out the name is slow, so the whole text is tested first.
-  const venueCondition = sql`${matchSpellings(venues.searchText, term)} and ${matchSpellings(venueName, term)}`;
   return or(
     textCondition,
     matchAmount(bookings.payCents, term),
-    sql`${bookings.venueId} in (select ${venues.id} from ${venues} where ${venueCondition})`,
+    sql`${bookings.venueId} in (select ${venues.id} from ${venues} where ${matchVenueName(term)})`,
   );
 }
 
-/** The longest word comes first, because it rules out the most rows. */
-function matchTerms(source: SearchSource, terms: SearchTerm[]): SQL {
+/**
+ * A subquery of the distinct entry texts that match `textTerms`. Entries repeat a few texts many times, so
+ * it steps through the index from one text to the next, instead of reading every row.
+ */
+function buildEntryTextQuery(textTerms: SearchTerm[]): SQL {
+  const firstText = sql`select min(${moneyEntries.searchText}) from ${moneyEntries}`;
+  return sql`with recursive entry_texts (text) as (
+      ${firstText} union all
+      select (${firstText} where ${moneyEntries.searchText} > text) from entry_texts where text is not null
+    )
+    select text from entry_texts where ${and(...textTerms.map((term) => matchSpellings(sql`text`, term)))}`;
+}
+
+function matchTerms(source: SearchSource, terms: SearchTerm[]): SQL | undefined {
+  // The longest word comes first, because it rules out the most rows.
   const sortedTerms = [...terms].sort((first, second) => second.word.length - first.word.length);
-  return sql.join(
-    sortedTerms.map((term) => matchTerm(source, term)),
-    sql` and `,
-  );
+  if (source === 'entries' && listTextTerms(terms).length === terms.length)
+    return sql`${moneyEntries.searchText} in (${buildEntryTextQuery(sortedTerms)})`;
+  return and(...sortedTerms.map((term) => matchTerm(source, term)));
 }
 
 /** Dated records sort by date. The others sort by how early the terms occur, then by the shortest name. */
@@ -122,13 +140,19 @@ export async function selectCandidates(db: Db, query: CandidateQuery): Promise<C
   return lists.flatMap(({ source, items }) => items.map(([id, text]) => ({ source, id, text })));
 }
 
-/** Returns, per source, the distinct search texts that match `terms`. */
+/** Entries and bookings repeat their texts, so they yield each only once. */
+function buildTextQuery(source: SearchSource, terms: SearchTerm[]): SQL {
+  if (source === 'entries') return buildEntryTextQuery(listTextTerms(terms));
+  const query = sql`select ${buildSourceText(source)} as text from ${TABLES[source]} where ${matchTerms(source, terms)}`;
+  return source === 'bookings' ? sql`${query} group by ${bookings.searchText}, +${bookings.venueId}` : query;
+}
+
+/** Returns, per source, the search texts that match `terms`, of which at least one must not be an amount. */
 export function selectMatchingTexts(db: Db, sources: readonly SearchSource[], terms: SearchTerm[]) {
   return selectBySource<string>(
     db,
     sources,
-    (source) => sql`select json_group_array(distinct ${buildSourceText(source)})
-      from ${TABLES[source]} where ${matchTerms(source, terms)}`,
+    (source) => sql`select json_group_array(text) from (${buildTextQuery(source, terms)})`,
   );
 }
 

@@ -182,6 +182,7 @@ CREATE TABLE `money_entries` (
 CREATE INDEX `money_entries_by_date` ON `money_entries` (`date`);--> statement-breakpoint
 CREATE INDEX `money_entries_by_kind` ON `money_entries` (`kind`,`date`);--> statement-breakpoint
 CREATE INDEX `money_entries_by_booking` ON `money_entries` (`booking_id`,`kind`);--> statement-breakpoint
+CREATE INDEX `money_entries_by_search_text` ON `money_entries` (`search_text`,`date`);--> statement-breakpoint
 CREATE TABLE `band_members` (
 	`band_id` text NOT NULL,
 	`person_id` text NOT NULL,

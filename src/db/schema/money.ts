@@ -63,5 +63,6 @@ export const moneyEntries = sqliteTable(
     index('money_entries_by_date').on(table.date),
     index('money_entries_by_kind').on(table.kind, table.date),
     index('money_entries_by_booking').on(table.bookingId, table.kind),
+    index('money_entries_by_search_text').on(table.searchText, table.date),
   ],
 );

@@ -1,5 +1,5 @@
 import { normalizeText } from '../text';
-import type { SearchTerm } from './terms';
+import { hasSpelling, type SearchTerm } from './terms';
 
 const EXCERPT_LEAD_LENGTH = 24;
 const EXCERPT_LENGTH = 120;
@@ -50,15 +50,12 @@ export function splitByMatches(text: string, terms: SearchTerm[]): TextSegment[]
   return segments;
 }
 
-function containsTerm(text: string, { spellings }: SearchTerm): boolean {
-  const normalizedText = normalizeText(text);
-  return spellings.some((spelling) => normalizedText.includes(spelling));
-}
-
 /** Explains a match that `visibleText` does not show, with the passage of `hiddenTexts` that has it. */
 export function findExcerpt(visibleText: string, hiddenTexts: string[], terms: SearchTerm[]): string {
-  const hiddenTerms = terms.filter((term) => !containsTerm(visibleText, term));
-  const hiddenText = hiddenTexts.find((text) => hiddenTerms.some((term) => containsTerm(text, term)));
+  const hiddenTerms = terms.filter((term) => !hasSpelling(normalizeText(visibleText), term));
+  const hiddenText = hiddenTexts.find((text) =>
+    hiddenTerms.some((term) => hasSpelling(normalizeText(text), term)),
+  );
   if (hiddenText === undefined) return '';
 
   const text = hiddenText.normalize('NFC').replace(/\s+/g, ' ');

@@ -30,6 +30,15 @@ export function parseSearchTerms(query: string): SearchTerm[] {
     .map((word) => ({ word, spellings: [word], amountRange: parseAmountRange(word) }));
 }
 
+/** The terms that only a record's text can match. */
+export function listTextTerms(terms: SearchTerm[]): SearchTerm[] {
+  return terms.filter((term) => !term.amountRange);
+}
+
+export function hasSpelling(normalizedText: string, { spellings }: SearchTerm): boolean {
+  return spellings.some((spelling) => normalizedText.includes(spelling));
+}
+
 export function containsAmount(query: string): boolean {
   return parseSearchTerms(query).some((term) => term.amountRange !== null);
 }

@@ -72,15 +72,22 @@ describe('records', () => {
     expect(bookings.map((booking) => booking.date)).toEqual(['2027-06-12', '2028-01-01', '2025-01-10']);
   });
 
-  test.each(['eastside', 'supplies', 'strings', '32.48', '$32.48', '32', '32,4', 'eastside 32.48'])(
-    'finds an expense by "%s"',
-    async (query) => {
-      await addEntry(context, { vendor: 'Eastside Music', note: 'Strings', amountCents: 3_248 });
-      await addEntry(context, { vendor: 'Fret Doctor', category: 'repairs', amountCents: 13_248 });
+  test.each([
+    'eastside',
+    'supplies',
+    'strings',
+    '32.48',
+    '$32.48',
+    '32',
+    '32,4',
+    'eastside 32.48',
+    'eastsdie 32.48',
+  ])('finds an expense by "%s"', async (query) => {
+    await addEntry(context, { vendor: 'Eastside Music', note: 'Strings', amountCents: 3_248 });
+    await addEntry(context, { vendor: 'Fret Doctor', category: 'repairs', amountCents: 13_248 });
 
-      expect(await findTitles(query)).toEqual(['Eastside Music']);
-    },
-  );
+    expect(await findTitles(query)).toEqual(['Eastside Music']);
+  });
 
   test('finds an invoice by its number', async () => {
     const invoice = await addInvoice(context, await addBooking(context));

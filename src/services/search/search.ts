@@ -15,7 +15,7 @@ import {
   type SearchOverview,
   type SearchResult,
 } from '@/lib/search/results';
-import { parseSearchTerms, type SearchTerm } from '@/lib/search/terms';
+import { hasSpelling, listTextTerms, parseSearchTerms, type SearchTerm } from '@/lib/search/terms';
 import { canCorrectTerms, correctTerms, widenTerm } from '@/lib/search/typos';
 
 import type { ServiceContext } from '../context';
@@ -50,8 +50,13 @@ async function loadCorrectedQuery(db: Db, query: CandidateQuery): Promise<Candid
     query.terms,
     textLists.flatMap(({ items }) => items),
   );
-  const sources = textLists.filter(({ items }) => items.length > 0).map(({ source }) => source);
-  return terms && { ...query, terms, sources };
+  if (!terms) return null;
+
+  const textTerms = listTextTerms(terms);
+  const sources = textLists
+    .filter(({ items }) => items.some((text) => textTerms.every((term) => hasSpelling(text, term))))
+    .map(({ source }) => source);
+  return { ...query, terms, sources };
 }
 
 /** The group with the best match comes first. */
