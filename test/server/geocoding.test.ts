@@ -43,7 +43,7 @@ describe('addresses', () => {
   });
 
   test.each([
-    ['a building at the centre of its outline', '713 Congress Ave, Austin', TEST_POINTS.majesticTheatre],
+    ['a building at the center of its outline', '713 Congress Ave, Austin', TEST_POINTS.majesticTheatre],
     ['the street with the typed direction', '713 S Congress Ave, Austin', TEST_POINTS.southCongress713],
     ['one of several house numbers', '22 E Sixth St, Austin', TEST_POINTS.cafe],
     ['the same address in another town', '100 Pecan St, Round Rock', TEST_POINTS.roundRockPecan100],
@@ -84,9 +84,9 @@ describe('named places', () => {
 describe('outside the imported data', () => {
   test('prefers the postal town to a larger namesake in its state', async () => {
     const town = await client.geocode('Troy, PA');
-    const zipCentre = await client.geocode('16947');
+    const zipCenter = await client.geocode('16947');
 
-    expect(calculateDistanceKm(town.body, zipCentre.body)).toBeLessThan(10);
+    expect(calculateDistanceKm(town.body, zipCenter.body)).toBeLessThan(10);
   });
 
   test.each([
@@ -96,7 +96,7 @@ describe('outside the imported data', () => {
     ['Houston', 'Houston, TX', 'town', 'America/Chicago'],
     ['Portland Oregon', 'Portland, OR', 'town', 'America/Los_Angeles'],
     ['370 Queen St W, Toronto, ON M5V 2A2', 'Toronto, Canada', 'town', 'America/Toronto'],
-  ])('places %j at the centre of %s', async (text, formattedAddress, matchPrecision, timeZone) => {
+  ])('places %j at the center of %s', async (text, formattedAddress, matchPrecision, timeZone) => {
     expect((await client.geocode(text)).body).toMatchObject({ formattedAddress, matchPrecision, timeZone });
   });
 

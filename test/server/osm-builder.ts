@@ -43,13 +43,13 @@ export class OsmBuilder {
     return this.nextId++;
   }
 
-  /** Adds a closed way around `centre`. */
-  addOutline(centre: Coordinate, tags?: OsmTags): number {
+  /** Adds a closed way around `center`. */
+  addOutline(center: Coordinate, tags?: OsmTags): number {
     const corners = [
-      getGridPoint(centre, -0.1, -0.1),
-      getGridPoint(centre, -0.1, 0.1),
-      getGridPoint(centre, 0.1, 0.1),
-      getGridPoint(centre, 0.1, -0.1),
+      getGridPoint(center, -0.1, -0.1),
+      getGridPoint(center, -0.1, 0.1),
+      getGridPoint(center, 0.1, 0.1),
+      getGridPoint(center, 0.1, -0.1),
     ];
     const nodeIds = corners.map((corner) => this.addNode(corner));
     return this.addWay([...nodeIds, ...nodeIds.slice(0, 1)], tags);

@@ -16,7 +16,7 @@ export const LOCK_CLASSES = { migration: 1, backup: 2, osmImport: 3 };
 
 /** The pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
-export type DatabasePool = Database & { $client: pg.Pool };
+type DatabasePool = Database & { $client: pg.Pool };
 
 /** Runs `task` on a dedicated connection, whose advisory locks and temporary tables end with it. */
 export async function runWithConnection<T>(

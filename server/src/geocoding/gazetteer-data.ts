@@ -7,7 +7,7 @@ const loadPackage = createRequire(import.meta.url);
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
-/** The centre of a town or of a ZIP code. */
+/** The center of a town or of a ZIP code. */
 export interface Locality extends Coordinate {
   town: string;
   /** The country and GeoNames' first-level division, such as "US.CA". */

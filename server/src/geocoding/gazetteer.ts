@@ -20,7 +20,7 @@ const TOWN_KEY_ALIASES = new Map([
 /** The towns, ZIP codes, regions and countries that are known without an import. */
 interface Gazetteer {
   townsByKey: Map<string, Town[]>;
-  zipCentres: Map<string, Locality>;
+  zipCenters: Map<string, Locality>;
   /** An area code is a country ("US") or a region ("US.CA"). */
   areaCodesByName: Map<string, string[]>;
 }
@@ -37,11 +37,11 @@ export function parseTownKey(townName: string): string {
   return createTownKey(normalizeWords(townName));
 }
 
-function indexTowns(zipCentres: Locality[]): Map<string, Town[]> {
-  const zipCentresByKey = new Map<string, Locality[]>();
-  for (const centre of zipCentres) {
-    const key = parseTownKey(centre.town);
-    zipCentresByKey.set(key, [...(zipCentresByKey.get(key) ?? []), centre]);
+function indexTowns(zipCenters: Locality[]): Map<string, Town[]> {
+  const zipCentersByKey = new Map<string, Locality[]>();
+  for (const center of zipCenters) {
+    const key = parseTownKey(center.town);
+    zipCentersByKey.set(key, [...(zipCentersByKey.get(key) ?? []), center]);
   }
 
   const townsByKey = new Map<string, Town[]>();
@@ -53,31 +53,31 @@ function indexTowns(zipCentres: Locality[]): Map<string, Town[]> {
 
   for (const town of readTowns().sort((first, second) => second.population - first.population)) {
     const key = parseTownKey(town.town);
-    const centres =
-      zipCentresByKey.get(key)?.filter(({ regionCode }) => regionCode === town.regionCode) ?? [];
+    const centers =
+      zipCentersByKey.get(key)?.filter(({ regionCode }) => regionCode === town.regionCode) ?? [];
     // Of two towns with one name in a state, an address means the one whose ZIP codes have that name.
-    const isPostalTown = centres.some((centre) => calculateDistanceKm(centre, town) <= POSTAL_TOWN_RADIUS_KM);
-    if (isPostalTown || centres.length === 0) addFirstOfRegion(key, town);
+    const isPostalTown = centers.some((center) => calculateDistanceKm(center, town) <= POSTAL_TOWN_RADIUS_KM);
+    if (isPostalTown || centers.length === 0) addFirstOfRegion(key, town);
   }
   // GeoNames omits towns of under 1,000 people, but most have a ZIP code.
-  for (const [key, centres] of zipCentresByKey) {
-    for (const { lat, lng, town, regionCode } of centres)
+  for (const [key, centers] of zipCentersByKey) {
+    for (const { lat, lng, town, regionCode } of centers)
       addFirstOfRegion(key, { lat, lng, town, regionCode, population: 0 });
   }
   return townsByKey;
 }
 
 function buildGazetteer(): Gazetteer {
-  const zipCentres = readZipCentres();
+  const zipCenters = readZipCentres();
   const areaCodesByName = new Map<string, string[]>();
   for (const area of readAreaNames()) {
     const name = normalizeWords(area.name).join(' ');
     areaCodesByName.set(name, [...(areaCodesByName.get(name) ?? []), area.code]);
   }
   return {
-    townsByKey: indexTowns(zipCentres),
+    townsByKey: indexTowns(zipCenters),
     areaCodesByName,
-    zipCentres: new Map(zipCentres.map((centre) => [centre.postcode, centre])),
+    zipCenters: new Map(zipCenters.map((center) => [center.postcode, center])),
   };
 }
 
@@ -92,8 +92,8 @@ export function findTowns(townKey: string): Town[] {
   return loadGazetteer().townsByKey.get(townKey) ?? [];
 }
 
-export function findZipCentre(postcode: string): Locality | undefined {
-  return loadGazetteer().zipCentres.get(postcode);
+export function findZipCenter(postcode: string): Locality | undefined {
+  return loadGazetteer().zipCenters.get(postcode);
 }
 
 export function findAreaCodes(words: string[]): string[] {

@@ -3,19 +3,19 @@ import { type GeocodeMatch, matchPlace } from './place-matching';
 import { parseQuery } from './query-towns';
 import { type Database } from '../db/database';
 
-/** Finds `text` among the imported places, or else the centre of the ZIP code or town that it names. */
+/** Finds `text` among the imported places, or else the center of the ZIP code or town that it names. */
 export async function geocodeText(database: Database, text: string): Promise<GeocodeMatch | undefined> {
   const queries = parseQuery(text);
   for (const query of queries) {
     const match = await matchPlace(database, query);
     if (match) return match;
   }
-  const centre = queries.find((query) => query.centre)?.centre;
-  if (!centre) return undefined;
+  const center = queries.find((query) => query.center)?.center;
+  if (!center) return undefined;
   return {
-    lat: centre.lat,
-    lng: centre.lng,
-    formattedAddress: formatLocality(centre),
-    matchPrecision: centre.postcode ? 'postcode' : 'town',
+    lat: center.lat,
+    lng: center.lng,
+    formattedAddress: formatLocality(center),
+    matchPrecision: center.postcode ? 'postcode' : 'town',
   };
 }

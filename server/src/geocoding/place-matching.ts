@@ -85,7 +85,7 @@ async function matchAddressInTown(
   return nearest && createMatch(nearest, 'street');
 }
 
-/** Inside a town, a segment that does not match (a venue's name, a neighbourhood) may be ignored. */
+/** Inside a town, a segment that does not match (a venue's name, a neighborhood) may be ignored. */
 async function matchInTown(search: PlaceSearch, segments: Segments): Promise<GeocodeMatch | undefined> {
   // The last number comes first, since a name before the address may contain one too.
   const addresses = segments.flatMap(listStreetAddresses).reverse().slice(0, MAX_ADDRESS_COUNT);

@@ -33,9 +33,9 @@ function selectCandidates(
     .filter((lexemes) => lexemes.length > 0)
     .map((lexemes) => `(${[...new Set(lexemes)].join(' | ')})`)
     .join(' & ');
-  const { centre } = query;
-  const proximity = centre
-    ? [sql`point(${places.lng}, ${places.lat}) <-> point(${centre.lng}, ${centre.lat})`]
+  const { center } = query;
+  const proximity = center
+    ? [sql`point(${places.lng}, ${places.lat}) <-> point(${center.lng}, ${center.lat})`]
     : [];
   const { lat, lng, name, houseLabel, street, locality, nameWordCount } = places;
   return database

@@ -1,4 +1,4 @@
-import { findAreaCodes, findZipCentre, isInArea } from './gazetteer';
+import { findAreaCodes, findZipCenter, isInArea } from './gazetteer';
 import { type Locality } from './gazetteer-data';
 import { normalizeWords } from './normalize';
 
@@ -17,7 +17,7 @@ export interface AreaSplit {
   areaCodes: string[];
   /** The words that were read as the area. */
   areaWords: string[];
-  zipCentre?: Locality;
+  zipCenter?: Locality;
 }
 
 export function dropLastWords(segments: Segments, wordCount: number): Segments {
@@ -53,7 +53,7 @@ function splitRegion(split: AreaSplit): AreaSplit | undefined {
 function splitZipCode(split: AreaSplit): AreaSplit {
   const lastWord = split.segments.at(-1)?.at(-1) ?? '';
   if (!/^\d{5}$/.test(lastWord)) return split;
-  return { ...split, segments: dropLastWords(split.segments, 1), zipCentre: findZipCentre(lastWord) };
+  return { ...split, segments: dropLastWords(split.segments, 1), zipCenter: findZipCenter(lastWord) };
 }
 
 /**

@@ -8,7 +8,7 @@ import { type AreaSplit, dropLastWords, listAreaSplits, listSuffixes, type Segme
 const MAJOR_TOWN_POPULATION = 100_000;
 /** A town wins over its namesakes when it is this many times as large as the next. */
 const DOMINANT_POPULATION_RATIO = 10;
-/** A ZIP code this close to a town's centre serves it, whatever its postal name (Hollywood, 90028). */
+/** A ZIP code this close to a town's center serves it, whatever its postal name (Hollywood, 90028). */
 const NEARBY_ZIP_DISTANCE_KM = 3;
 /** In a name of several words, a typo is also corrected in "San" or "New". */
 const MIN_TOWN_WORD_LENGTH = 3;
@@ -22,7 +22,7 @@ export interface ParsedQuery {
   townKeys: string[];
   areaCodes: string[];
   /** The answer when no imported place matches. */
-  centre?: Locality;
+  center?: Locality;
 }
 
 function findTownsInArea(townWords: string[], split: AreaSplit): Town[] {
@@ -66,23 +66,23 @@ function isMajorTown(town: Town): boolean {
 }
 
 function isQualified(split: AreaSplit): boolean {
-  return split.areaCodes.length > 0 || split.zipCentre !== undefined;
+  return split.areaCodes.length > 0 || split.zipCenter !== undefined;
 }
 
 /** Ignores a ZIP code that contradicts the area. */
-function getZipCentre({ zipCentre, areaCodes }: AreaSplit): Locality | undefined {
-  return zipCentre && isInArea(zipCentre.regionCode, areaCodes) ? zipCentre : undefined;
+function getZipCenter({ zipCenter, areaCodes }: AreaSplit): Locality | undefined {
+  return zipCenter && isInArea(zipCenter.regionCode, areaCodes) ? zipCenter : undefined;
 }
 
-function isZipOfTown(zipCentre: Locality, town: Town): boolean {
+function isZipOfTown(zipCenter: Locality, town: Town): boolean {
   const hasSameName =
-    zipCentre.regionCode === town.regionCode && parseTownKey(zipCentre.town) === parseTownKey(town.town);
-  return hasSameName || calculateDistanceKm(zipCentre, town) <= NEARBY_ZIP_DISTANCE_KM;
+    zipCenter.regionCode === town.regionCode && parseTownKey(zipCenter.town) === parseTownKey(town.town);
+  return hasSameName || calculateDistanceKm(zipCenter, town) <= NEARBY_ZIP_DISTANCE_KM;
 }
 
 /** Returns undefined when the query does not tell `towns` apart. */
-function selectCentre(towns: Town[], zipCentre: Locality | undefined): Locality | undefined {
-  if (zipCentre && towns.some((town) => isZipOfTown(zipCentre, town))) return zipCentre;
+function selectCenter(towns: Town[], zipCenter: Locality | undefined): Locality | undefined {
+  if (zipCenter && towns.some((town) => isZipOfTown(zipCenter, town))) return zipCenter;
   const [largest, next] = towns;
   if (!largest || !next) return largest;
   const requiredPopulation = Math.max(MAJOR_TOWN_POPULATION, next.population * DOMINANT_POPULATION_RATIO);
@@ -103,13 +103,13 @@ function parseKnownTowns(split: AreaSplit) {
     const [largest] = towns;
     if (!largest) return [];
 
-    const centre = selectCentre(towns, getZipCentre(split));
+    const center = selectCenter(towns, getZipCenter(split));
     const isCertain = isCertainlyTown(split, townWords.length);
     const query: ParsedQuery = {
       segments: dropLastWords(split.segments, townWords.length),
-      townKeys: [largest, centre ?? largest].map(({ town }) => parseTownKey(town)),
-      areaCodes: centre ? [centre.regionCode] : split.areaCodes,
-      centre: isCertain ? centre : undefined,
+      townKeys: [largest, center ?? largest].map(({ town }) => parseTownKey(town)),
+      areaCodes: center ? [center.regionCode] : split.areaCodes,
+      center: isCertain ? center : undefined,
     };
     return [{ query, isCertain, isMajor: isMajorTown(largest) }];
   });
@@ -129,18 +129,18 @@ function parseUnknownTown(split: AreaSplit): ParsedQuery | undefined {
 
 /** Reads "Port Washington 11050" as the town that has this ZIP code, and not as Port in Washington. */
 function findTownOfZipCode(splits: AreaSplit[]): ParsedQuery | undefined {
-  return splits.flatMap(parseKnownTowns).find(({ query }) => query.centre?.postcode)?.query;
+  return splits.flatMap(parseKnownTowns).find(({ query }) => query.center?.postcode)?.query;
 }
 
 /** A ZIP code stands for its town. */
 function parseWithoutTown(split: AreaSplit): ParsedQuery {
-  const centre = getZipCentre(split);
-  return centre
+  const center = getZipCenter(split);
+  return center
     ? {
         segments: split.segments,
-        townKeys: [parseTownKey(centre.town)],
-        areaCodes: [centre.regionCode],
-        centre,
+        townKeys: [parseTownKey(center.town)],
+        areaCodes: [center.regionCode],
+        center,
       }
     : { segments: split.segments, townKeys: [], areaCodes: split.areaCodes };
 }

@@ -82,7 +82,7 @@ export async function stageFeatures(
 
 /** Yields batches of the staged features, each at the average of its points. Requires a transaction. */
 export async function* readStagedFeatures(client: pg.Client): AsyncGenerator<LocatedFeature[]> {
-  // The order puts the addresses of one street on neighbouring pages of the places table.
+  // The order puts the addresses of one street on neighboring pages of the places table.
   await client.query(`
     DECLARE staged_features NO SCROLL CURSOR FOR
     SELECT feature, round(avg(lat)::numeric, 6)::float8 AS lat, round(avg(lng)::numeric, 6)::float8 AS lng

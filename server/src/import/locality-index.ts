@@ -2,10 +2,10 @@ import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
 import { calculateDistanceKm, type Coordinate } from '../coordinates';
-import { findZipCentre, isInArea } from '../geocoding/gazetteer';
+import { findZipCenter, isInArea } from '../geocoding/gazetteer';
 import { type Locality, readTowns, readZipCentres } from '../geocoding/gazetteer-data';
 
-/** A tagged postcode whose ZIP centre is further away is a mistake, or belongs to another country. */
+/** A tagged postcode whose ZIP center is further away is a mistake, or belongs to another country. */
 const MAX_ZIP_DISTANCE_KM = 80;
 
 /** Finds a point's ZIP code in the United States, and its nearest town elsewhere. */
@@ -22,7 +22,7 @@ export class LocalityIndex {
   }
 
   findLocality(coordinate: Coordinate, taggedPostcode = ''): Locality {
-    const tagged = findZipCentre(taggedPostcode.slice(0, 5));
+    const tagged = findZipCenter(taggedPostcode.slice(0, 5));
     if (tagged && calculateDistanceKm(tagged, coordinate) <= MAX_ZIP_DISTANCE_KM) return tagged;
 
     const [nearest] = around(this.spatialIndex, coordinate.lng, coordinate.lat, 1).map(

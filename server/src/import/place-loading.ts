@@ -13,7 +13,7 @@ function parseSearchWords(text = ''): string[] {
 
 /** Returns one row of the places table for each house number of a feature, and its words. */
 function createPlaceRows({ lat, lng, feature }: LocatedFeature, nearest: Locality) {
-  // Only a tagged postcode is shown: the nearest ZIP centre often belongs to a neighbouring code.
+  // Only a tagged postcode is shown: the nearest ZIP center often belongs to a neighboring code.
   const { name, category, houseNumbers, street, postcode, town = nearest.town } = feature;
   const nameWords = parseSearchWords(name);
   const streetWords = parseSearchWords(street);
@@ -21,7 +21,7 @@ function createPlaceRows({ lat, lng, feature }: LocatedFeature, nearest: Localit
     ...createLexemes('name', nameWords),
     ...createLexemes('category', name ? parseSearchWords(category) : []),
     ...createLexemes('street', streetWords),
-    // The nearest ZIP centre may be across the town line, so it does not override a tagged town.
+    // The nearest ZIP center may be across the town line, so it does not override a tagged town.
     ...createLexemes('town', (feature.postcode ? [town, nearest.town] : [town]).map(parseTownKey)),
     ...createLexemes('area', [nearest.regionCode, nearest.regionCode.slice(0, 2)]),
   ];
