@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { runBackupQueue } from '@/services/backup/backup-queue';
 import type { RestoreStatus } from '@/services/backup/restore-backup';
 import { useAction } from '@/state/actions';
 import { useBackupActivity } from '@/state/backup';
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
-import { AccentFill } from '../AccentFill';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { ProgressBar } from '../ProgressBar';
 import { SplitRow } from '../SplitRow';
 import { Text } from '../Text';
 
@@ -27,19 +27,7 @@ export function PhotoDownloadCard({ status: { photoCount, queuedPhotoCount } }: 
       <SplitRow end={<Text variant="captionStrong">{`${doneCount} of ${totalCount}`}</Text>}>
         <Text variant="bodyStrong">Receipt photos</Text>
       </SplitRow>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Receipt photos downloaded"
-        aria-valuemin={0}
-        aria-valuemax={totalCount}
-        aria-valuenow={doneCount}
-        style={styles.track}
-      >
-        <View style={{ width: `${(100 * doneCount) / totalCount}%` }}>
-          <AccentFill borderRadius={radii.pill} />
-        </View>
-      </View>
+      <ProgressBar label="Receipt photos downloaded" fraction={doneCount / totalCount} />
       <Text variant="caption">
         {isPaused
           ? 'Paused. The rest download by themselves when there’s a connection.'
@@ -52,10 +40,4 @@ export function PhotoDownloadCard({ status: { photoCount, queuedPhotoCount } }: 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  track: {
-    flexDirection: 'row',
-    height: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.trackBackground,
-  },
 });

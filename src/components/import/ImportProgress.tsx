@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useImportStore } from '@/state/import';
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
-import { AccentFill } from '../AccentFill';
 import { Card } from '../Card';
+import { ProgressBar } from '../ProgressBar';
 import { SplitRow } from '../SplitRow';
 import { Text } from '../Text';
 
@@ -20,19 +20,7 @@ export function ImportProgress({ label, message }: ImportProgressProps) {
       <SplitRow end={<Text variant="cardTitle">{`${percent}%`}</Text>}>
         <Text variant="bodyStrong">{label}</Text>
       </SplitRow>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={{ width: `${percent}%` }}>
-          <AccentFill borderRadius={radii.pill} />
-        </View>
-      </View>
+      <ProgressBar label={label} fraction={percent / 100} />
       <Text variant="caption">{message}</Text>
     </Card>
   );
@@ -40,10 +28,4 @@ export function ImportProgress({ label, message }: ImportProgressProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  track: {
-    flexDirection: 'row',
-    height: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.trackBackground,
-  },
 });

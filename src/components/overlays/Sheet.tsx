@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
@@ -13,22 +13,12 @@ import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
+import { useAndroidBackListener } from '../screen/use-android-back';
 
 export const useOpenSheetStore = create(() => ({ openSheetCount: 0 }));
 
 function changeOpenSheetCount(step: number) {
   useOpenSheetStore.setState((state) => ({ openSheetCount: state.openSheetCount + step }));
-}
-
-function useAndroidBack(onBack: () => void) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
 }
 
 interface SheetProps extends Omit<SheetFrameProps, 'isFullHeight'> {
@@ -38,7 +28,7 @@ interface SheetProps extends Omit<SheetFrameProps, 'isFullHeight'> {
 
 /** A bottom sheet above everything, open for as long as it is mounted. Text entry belongs on a route. */
 export function Sheet({ icon, title, isDraggable, onClose, children }: SheetProps) {
-  useAndroidBack(onClose);
+  useAndroidBackListener(onClose);
   useEffect(() => {
     Keyboard.dismiss();
     changeOpenSheetCount(1);

@@ -2,16 +2,20 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Replaces Android's Back while the screen is focused. A sheet that opens later takes precedence. */
-export function useAndroidBack(onBack: () => void) {
-  const isFocused = useIsFocused();
+/** Replaces Android's Back while `isEnabled` is true. The listener that was enabled last takes precedence. */
+export function useAndroidBackListener(onBack: () => void, isEnabled = true) {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused) return;
+    if (Platform.OS !== 'android' || !isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isFocused]);
+  }, [isEnabled]);
+}
+
+/** Replaces Android's Back while the screen is focused. */
+export function useAndroidBack(onBack: () => void) {
+  useAndroidBackListener(onBack, useIsFocused());
 }

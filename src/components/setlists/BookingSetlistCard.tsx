@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { calculateTotals, getEntries } from '@/lib/setlists/setlist';
 import { compareWithSlot } from '@/lib/setlists/slot-fit';
 import { useAction } from '@/state/actions';
 import { openSetlist, useBookingSetlist } from '@/state/setlists';
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import type { BookingProps } from '../bookings/sheet/booking-props';
 import { Button } from '../Button';
@@ -15,6 +15,7 @@ import { startStageMode } from '../stage/start-stage-mode';
 import { Text } from '../Text';
 import { SetlistRow } from './SetlistRow';
 import { useBookingSetlistMenu } from './use-booking-setlist-menu';
+import { ProgressBar } from '../ProgressBar';
 
 /** The attached setlist, with its length against the gig's slot. */
 export function BookingSetlistCard({ booking }: BookingProps) {
@@ -40,14 +41,7 @@ export function BookingSetlistCard({ booking }: BookingProps) {
       {totals.songCount > 0 && (
         <Row gap="lg" style={styles.comparison}>
           <Column isFlexible gap="xs">
-            {fit && (
-              <View style={styles.track}>
-                <View
-                  style={[styles.fill, { flex: Math.min(fit.fillRatio, 1), backgroundColor: colors[color] }]}
-                />
-                <View style={{ flex: Math.max(1 - fit.fillRatio, 0) }} />
-              </View>
-            )}
+            {fit && <ProgressBar label="Slot filled" fraction={fit.fillRatio} color={color} />}
             <Text variant="caption" color={fit ? color : undefined}>
               {fit?.description ?? `Add ${missingInput} to see how it fits.`}
             </Text>
@@ -68,11 +62,4 @@ export function BookingSetlistCard({ booking }: BookingProps) {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs, gap: 0 },
   comparison: { paddingBottom: spacing.md },
-  track: {
-    flexDirection: 'row',
-    height: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.trackBackground,
-  },
-  fill: { borderRadius: radii.pill },
 });

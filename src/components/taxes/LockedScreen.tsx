@@ -14,6 +14,16 @@ interface LockedText {
 }
 
 const LOCKED_TEXTS = {
+  cutPayments: {
+    screenTitle: 'Bandmate pay',
+    title: 'Never lose track of a cut',
+    message: 'Know who’s been paid, and who’s still waiting.',
+    benefits: [
+      ['users', 'What you owe each bandmate'],
+      ['check-circle', 'Several gigs settled in one go'],
+      ['calendar', 'Totals for every year'],
+    ],
+  },
   taxYear: {
     screenTitle: 'Tax year',
     title: 'Your year, ready for tax time',

@@ -39,7 +39,7 @@ function addTileProtocol(name: string, loadTile: (address: TileAddress) => Promi
   addProtocol(name, async ({ url }) => {
     const [zoom = 0, x = 0, y = 0] = url.split('/').slice(-3).map(Number);
     const data = await loadTile({ zoom, x, y });
-    // After an error, MapLibre displays a lower zoom level's tile in its stead.
+    // After an error, MapLibre displays a lower zoom level's tile instead.
     if (!data) throw new Error(`The tile ${url} is unavailable.`);
     return { data };
   });
