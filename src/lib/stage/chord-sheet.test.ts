@@ -40,6 +40,10 @@ test.each([
   expect(parseChordSheet(text)).toMatchObject([{ kind }]);
 });
 
+test('shows an unknown directive by its name, also one that names a property of every object', () => {
+  expect(parseChordSheet('{constructor}')).toEqual([{ kind: 'heading', text: 'constructor' }]);
+});
+
 test('keeps the strings of tablature in one block', () => {
   const text = 'e|---0---2-|\nB|-1---3---|';
 

@@ -20,6 +20,12 @@ const PART_NAME =
   /^\(?((?:intro|verse|pre-?chorus|chorus|refrain|bridge|solo|instrumental|interlude|outro|coda)(?: \d+)?)\)?:?$/i;
 const BRACKETED_TEXT = /^\[([^[\]]+)\]$/;
 const CHORDPRO_DIRECTIVE = /^\{(\w+)(?::\s*(.*))?\}$/;
+const PART_NAMES_BY_DIRECTIVE = new Map([
+  ['soc', 'chorus'],
+  ['sov', 'verse'],
+  ['sob', 'bridge'],
+  ['sot', 'tab'],
+]);
 const TAB_WIDTH = 8;
 
 function isChordLine(line: string): boolean {
@@ -90,8 +96,7 @@ function splitAtChordColumns(chordLine: string, lyric: string): ChordSegment[] {
 function parseDirective(name: string, value = ''): SheetLine {
   if (/^(?:t|title|st|subtitle|artist|eo\w|end_of_\w+)$/.test(name)) return { kind: 'blank', text: '' };
   if (/^(?:c|ci|comment\w*)$/.test(name)) return { kind: 'heading', text: value };
-  const partName =
-    { soc: 'chorus', sov: 'verse', sob: 'bridge', sot: 'tab' }[name] ?? /^start_of_(\w+)/.exec(name)?.[1];
+  const partName = PART_NAMES_BY_DIRECTIVE.get(name) ?? /^start_of_(\w+)/.exec(name)?.[1];
   return { kind: 'heading', text: partName ? value || partName : `${name} ${value}`.trim() };
 }
 
