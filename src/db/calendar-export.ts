@@ -1,14 +1,14 @@
 import { and, desc, eq, getTableColumns, inArray, isNull, or, sql } from 'drizzle-orm';
 
 import type { ExportedBooking } from '@/lib/calendar-export/calendar-event';
-import { splitIntoChunks } from '@/lib/collections';
 
 import { type BookingCondition, matchNotCancelled } from './booking-conditions';
 import type { Db } from './database';
+import { matchIds } from './match-ids';
 import { bookings } from './schema/bookings';
 import { chosenCalendars, eventLinks } from './schema/calendar-export';
 import { venues } from './schema/venues';
-import { ROWS_PER_STATEMENT, upsertRows } from './upsert';
+import { upsertRows } from './upsert';
 
 export type ChosenCalendar = typeof chosenCalendars.$inferSelect;
 export type EventLink = typeof eventLinks.$inferSelect;
@@ -98,7 +98,5 @@ export async function clearEventFingerprints(db: Db, bookingIds: string[]) {
 }
 
 export async function deleteEventLinks(db: Db, bookingIds: string[]) {
-  for (const chunk of splitIntoChunks(bookingIds, ROWS_PER_STATEMENT)) {
-    await db.delete(eventLinks).where(inArray(eventLinks.id, chunk));
-  }
+  await db.delete(eventLinks).where(matchIds(eventLinks.id, bookingIds));
 }

@@ -1,17 +1,4 @@
-import {
-  and,
-  between,
-  count,
-  desc,
-  eq,
-  inArray,
-  isNull,
-  ne,
-  not,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, between, count, desc, eq, inArray, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Page } from '@/lib/page';
 import type { UsedSongMode } from '@/lib/setlists/setlist-settings';
@@ -27,6 +14,7 @@ import {
 import { normalizeText } from '@/lib/text';
 
 import type { Db } from './database';
+import { matchIds } from './match-ids';
 import { setlistEntries, setlistSections, songs } from './schema/setlists';
 import { buildSearchText, matchSearchText } from './search-text';
 import { upsertRows } from './upsert';
@@ -52,13 +40,8 @@ export interface SongTarget {
   usedSongMode: UsedSongMode;
 }
 
-/** Binds `values` as one parameter, because a selection can exceed SQLite's limit on parameters. */
-function matchAnyValue(column: SQLWrapper, values: string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
-}
-
 export function matchSongIds(ids: string[]): SQL {
-  return matchAnyValue(songs.id, ids);
+  return matchIds(songs.id, ids);
 }
 
 function matchSetlist(db: Db, setlistId: string): SQL {
@@ -115,7 +98,7 @@ export function selectSongsByTitles(db: Db, titles: string[]): Promise<SongSumma
   return db
     .select(songSummaryColumns)
     .from(songs)
-    .where(matchAnyValue(songs.normalizedTitle, titles.map(normalizeText)));
+    .where(matchIds(songs.normalizedTitle, titles.map(normalizeText)));
 }
 
 interface ChoiceQuery {

@@ -40,7 +40,7 @@ const MAX_CAPTION_LINE_COUNT = 3;
 const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Control, zero-width and direction characters. The joiners U+200C and U+200D are part of spelling. */
 const INVISIBLE_CHARACTERS =
-  /[^\P{Cc}\t]|[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/gu;
+  /(?!\t)\p{Cc}|[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/gu;
 /** A ruler or a row of leader dots, of which three characters are kept. */
 const LONG_SYMBOL_RUN = /([\p{Pd}=_*~.─━═])\1{3,}/gu;
 const EXPORT_COMMENT = /^# [^:]+: /;

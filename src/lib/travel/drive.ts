@@ -1,8 +1,6 @@
 import type { BookingInstants, BookingTimes } from '../booking-times';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type WallTime } from '../calendar-date';
 
-export const METERS_PER_MILE = 1_609.344;
-
 /** An older estimate says too little about where the phone is now. */
 export const MAX_ESTIMATE_AGE_MS = DAY_MS;
 

@@ -7,6 +7,7 @@ import { getPhotoFileName } from '@/lib/file-name';
 
 import { getRestoreStatus } from '../backup/restore-backup';
 import type { ServiceContext } from '../context';
+import { readJsonPreference, writeJsonPreference } from '../json-preferences';
 
 /** Longer than a replaced backup can be brought back, since that can refer to the photo again. */
 const RETENTION_MS = 2 * LOCAL_COPY_DAYS * DAY_MS;
@@ -25,9 +26,9 @@ async function listOrphanedFileNames({ ports, database }: ServiceContext): Promi
 
 /** Deletes the photos that every run of the last `RETENTION_MS` has found without an entry. */
 export async function deleteOrphanedPhotos(context: ServiceContext) {
-  const { device, photoFiles, preferences } = context.ports;
+  const { device, photoFiles } = context.ports;
   const nowMs = device.getNowMs();
-  const knownOrphans = orphansSchema.parse(JSON.parse((await preferences.getItem(ORPHANS_KEY)) ?? '{}'));
+  const knownOrphans = (await readJsonPreference(context, ORPHANS_KEY, orphansSchema)) ?? {};
 
   // The records that Undo returns to can refer to a photo that no run has seen referenced.
   if ((await getRestoreStatus(context))?.undoDeadlineMs) return;
@@ -38,5 +39,5 @@ export async function deleteOrphanedPhotos(context: ServiceContext) {
     if (nowMs - orphanedAtMs < RETENTION_MS) remainingOrphans[fileName] = orphanedAtMs;
     else await photoFiles.deleteFile(fileName);
   }
-  await preferences.setItem(ORPHANS_KEY, JSON.stringify(remainingOrphans));
+  await writeJsonPreference(context, ORPHANS_KEY, remainingOrphans);
 }

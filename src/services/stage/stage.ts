@@ -8,12 +8,13 @@ import { getEntries, type Setlist, type SetlistEntry } from '@/lib/setlists/setl
 import type { StageEntry } from '@/lib/stage/stage';
 
 import type { ServiceContext } from '../context';
+import { readJsonPreference, writeJsonPreference } from '../json-preferences';
 
 const LAST_ENTRY_KEY = 'lastStageEntry';
 /** Longer than a set break, and shorter than the time until the next show. */
 const RESUME_WINDOW_MS = 3 * HOUR_MS;
 
-const lastEntrySchema = z.object({ entryId: z.string(), displayedAtMs: z.number() }).nullable();
+const lastEntrySchema = z.object({ entryId: z.string(), displayedAtMs: z.number() });
 
 /** Loads every song's lyrics at once, so that changing songs needs no query. Null for a deleted setlist. */
 export function getStageEntries(
@@ -35,22 +36,18 @@ export function getStageEntries(
   });
 }
 
-export function saveLastStageEntry({ ports }: ServiceContext, entryId: string) {
-  return ports.preferences.setItem(
-    LAST_ENTRY_KEY,
-    JSON.stringify({ entryId, displayedAtMs: ports.device.getNowMs() }),
-  );
+export function saveLastStageEntry(context: ServiceContext, entryId: string) {
+  const displayedAtMs = context.ports.device.getNowMs();
+  return writeJsonPreference(context, LAST_ENTRY_KEY, { entryId, displayedAtMs });
 }
 
 /** The entry at which a recent performance of `setlist` was interrupted. Null for its first and last entries. */
 export async function getResumableEntry(
-  { ports }: ServiceContext,
+  context: ServiceContext,
   setlist: Setlist,
 ): Promise<SetlistEntry | null> {
-  const lastEntry = lastEntrySchema.parse(
-    JSON.parse((await ports.preferences.getItem(LAST_ENTRY_KEY)) ?? 'null'),
-  );
-  if (!lastEntry || ports.device.getNowMs() - lastEntry.displayedAtMs > RESUME_WINDOW_MS) return null;
+  const lastEntry = await readJsonPreference(context, LAST_ENTRY_KEY, lastEntrySchema);
+  if (!lastEntry || context.ports.device.getNowMs() - lastEntry.displayedAtMs > RESUME_WINDOW_MS) return null;
   const innerEntries = getEntries(setlist.sections).slice(1, -1);
   return innerEntries.find((entry) => entry.id === lastEntry.entryId) ?? null;
 }

@@ -3,7 +3,8 @@ import { selectBookingSummaries } from '@/db/bookings';
 import type { Db } from '@/db/database';
 import { type DriveEstimateRow, matchEndingAfter, selectTrip, upsertTrip } from '@/db/travel';
 import { HOUR_MS } from '@/lib/calendar-date';
-import { isBetterTrip, METERS_PER_MILE } from '@/lib/travel/drive';
+import { convertToMiles } from '@/lib/locale';
+import { isBetterTrip } from '@/lib/travel/drive';
 
 /** For this long after a gig, the user may be on the way home. */
 const RETURN_TRIP_MS = 12 * HOUR_MS;
@@ -25,5 +26,5 @@ export async function writeTrip(db: Db, estimate: DriveEstimateRow) {
 /** The one-way distance of the drive to the venue, or null when no route is stored. */
 export async function loadRouteDistanceMiles(db: Db, venueId: string): Promise<number | null> {
   const trip = await selectTrip(db, venueId);
-  return trip && trip.distanceMeters / METERS_PER_MILE;
+  return trip && convertToMiles(trip.distanceMeters / 1_000, 'kilometers');
 }
