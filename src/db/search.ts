@@ -99,7 +99,7 @@ function buildOrder(source: SearchSource, terms: SearchTerm[], nowMs: number): S
   if (source === 'bookings') return orderByDistanceFrom(nowMs);
   // The plus sign keeps SQLite from walking the date index, which is slow when few rows match.
   if (source === 'entries') return sql`+${moneyEntries.date} desc`;
-  if (source === 'invoices') return sql`${invoices.issueDate} desc`;
+  if (source === 'invoices') return sql`+${invoices.issueDate} desc`;
   const { searchText } = TABLES[source];
   const positions = terms
     .flatMap((term) => term.spellings)

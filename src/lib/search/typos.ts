@@ -4,6 +4,7 @@ import type { SearchTerm } from './terms';
 // A typo is one inserted, deleted or substituted letter, or two adjacent letters transposed.
 
 const MIN_CORRECTABLE_QUERY_LENGTH = 4;
+const MIN_LONG_WORD_LENGTH = 7;
 const MAX_SPELLING_COUNT = 8;
 
 /** Numbers and words with symbols are taken as typed. */
@@ -28,16 +29,19 @@ export function canCorrectTerms(terms: SearchTerm[]): boolean {
 
 /**
  * Returns a term that matches every text within one typo of `term`, and some others. A typo leaves
- * one half of the word intact, unless it transposes the two letters where the halves meet.
+ * one half of the word intact, unless it transposes the two letters where the halves meet. A long
+ * word's halves leave a letter out between them; a short word adds that transposition instead.
  */
 export function widenTerm(term: SearchTerm): SearchTerm {
   const { word } = term;
   if (!CORRECTABLE_WORD.test(word)) return term;
   const middleIndex = Math.floor(word.length / 2);
-  return {
-    ...term,
-    spellings: [word.slice(0, middleIndex), word.slice(middleIndex), transposeLetters(word, middleIndex - 1)],
-  };
+  const firstHalf = word.slice(0, middleIndex);
+  const spellings =
+    word.length >= MIN_LONG_WORD_LENGTH
+      ? [firstHalf, word.slice(middleIndex + 1)]
+      : [firstHalf, word.slice(middleIndex), transposeLetters(word, middleIndex - 1)];
+  return { ...term, spellings };
 }
 
 /** Regular expression alternatives for every text that one typo turns into `word`. */

@@ -139,9 +139,9 @@ describe('matching', () => {
     expect(await findTitles(symbol)).toEqual([`Take ${symbol} Five`]);
   });
 
-  test('forgives each kind of typo at every position', async () => {
-    const word = 'wonderwall';
-    await addSongs('Wonderwall', 'Waterfall');
+  test.each(['Wonderwall', 'Misty'])('forgives each kind of typo at every position of %s', async (title) => {
+    const word = title.toLowerCase();
+    await addSongs(title, 'Waterfall');
     const queries = Array.from(word).flatMap((letter, index) => {
       const [before, after] = [word.slice(0, index), word.slice(index + 1)];
       return [
@@ -152,7 +152,7 @@ describe('matching', () => {
       ];
     });
 
-    for (const query of queries) expect(await findTitles(query), query).toEqual(['Wonderwall']);
+    for (const query of queries) expect(await findTitles(query), query).toEqual([title]);
   });
 
   test.each(['wondrw', 'porchlight', 'prch lihgt'])('corrects "%s"', async (query) => {

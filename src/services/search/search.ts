@@ -22,7 +22,7 @@ import type { ServiceContext } from '../context';
 import { loadResults } from './load-results';
 
 const ALL_SOURCES = SEARCH_GROUP_IDS.flatMap(getGroupSources);
-const CANDIDATE_PAGE: Page = { offset: 0, limit: 16 };
+const CANDIDATE_PAGE: Page = { offset: 0, limit: 10 };
 const RESULTS_PER_GROUP = 4;
 
 function buildOverviewQuery({ ports }: ServiceContext, terms: SearchTerm[]): CandidateQuery {
