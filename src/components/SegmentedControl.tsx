@@ -52,6 +52,6 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
 
 const styles = StyleSheet.create({
   track: { ...surface, flexDirection: 'row', borderRadius: radii.pill },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
-  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.xs, alignItems: 'center', justifyContent: 'center' },
 });
