@@ -45,6 +45,15 @@ test('keeps a deleted photo for an earlier snapshot, but does not list it', asyn
   expect(await client.listPhotos()).toEqual([]);
 });
 
+test('keeps a deleted photo after a later snapshot, while an earlier one is retained', async () => {
+  await client.appendSnapshot('books');
+  await client.delete(PHOTO_PATH);
+
+  await client.appendSnapshot('later books');
+
+  expect(await client.getText(PHOTO_PATH)).toBe('first');
+});
+
 test('discards a deleted photo with the last snapshot from before its deletion', async () => {
   await client.appendSnapshot('books');
   await client.delete(PHOTO_PATH);

@@ -196,6 +196,16 @@ describe('adding songs', () => {
     expect(await getSong(context, change.createdSongId!)).toBeNull();
   });
 
+  test('undoing Create keeps a song that another setlist has taken since', async () => {
+    const { context, section } = await setUpSection();
+    const change = await createSongInSection(context, section, 'Shout');
+    const otherSetlist = await addPastedSetlist(context, 'Shout');
+
+    await undoSetlistChange(context, change);
+
+    expect(await loadOutline(context, otherSetlist)).toEqual(['Set 1: Shout']);
+  });
+
   test('undo leaves out a song that was deleted in the meantime', async () => {
     const { context, song, setlist, section } = await setUpSection();
     const change = await createSongInSection(context, section, 'Shout');

@@ -265,4 +265,3 @@ describe('the route distance, for an arrival at 6:30 PM on June 19', () => {
     expect(await getRouteMiles(booking)).toBeCloseTo(12);
   });
 });
-
