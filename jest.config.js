@@ -1,5 +1,5 @@
 /** Packages that ship untranspiled code, beside those that jest-expo lists. */
-const UNTRANSPILED_PACKAGES = ['@shopify/flash-list', '@gorhom', '@noble'];
+const UNTRANSPILED_PACKAGES = ['@gorhom', '@noble'];
 
 function defineProject(platform) {
   const preset = `jest-expo/${platform}`;

@@ -19,7 +19,12 @@ export default defineConfig({
   projects: [
     { name: 'browser', testDir: 'test/browser', testMatch: '*.spec.ts' },
     { name: 'export', testDir: 'test/export', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.spec.ts' },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      testMatch: '*.spec.ts',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   webServer: {
     command: `serve dev/dist --single --no-clipboard --no-request-logging --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,

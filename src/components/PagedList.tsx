@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { PagedQuery } from '@/state/queries';
 import { spacing } from '@/theme';
@@ -10,6 +9,8 @@ import { GroupedRow } from './GroupedRow';
 import { LoadFailure } from './LoadFailure';
 import { LoadingState } from './LoadingState';
 import { useBodyPadding } from './screen/use-body-padding';
+
+const RENDERED_SCREEN_COUNT = 7;
 
 interface PagedListProps<Item> {
   /** A list that is already loaded whole passes `{ items }`. */
@@ -48,8 +49,9 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
+  // Not FlashList, which can throw "index out of bounds" when a filter shrinks its data.
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
@@ -70,7 +72,9 @@ export function PagedList<Item extends { id: string }>({
       ListEmptyComponent={placeholders[query.status ?? 'success']}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={RENDERED_SCREEN_COUNT}
+      // On Android, clipping detaches a text field in the header, which closes the keyboard.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={useBodyPadding()}

@@ -11,9 +11,3 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 // renderRouter substitutes Reanimated's mock, which lacks functions that the app's libraries call.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
-
-// Jest has no layout, so FlashList would measure a window of zero height and render no rows.
-jest.mock('@shopify/flash-list', () => ({
-  ...jest.requireActual('@shopify/flash-list'),
-  FlashList: jest.requireActual('react-native').FlatList,
-}));

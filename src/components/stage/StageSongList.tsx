@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { StageEntry } from '@/lib/stage/stage';
 import { joinParts } from '@/lib/text';
@@ -21,16 +21,19 @@ interface StageSongListProps {
 
 /** The whole setlist in large type. It covers the song, which keeps its scroll offset. */
 export function StageSongList({ entries, currentIndex, onChoose }: StageSongListProps) {
-  function renderEntry({
-    item: { song, sectionName, isFirstInSection },
-    index,
-  }: {
-    item: StageEntry;
-    index: number;
-  }) {
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToEntry({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({
+      y: Math.max(0, layout.y - LEADING_SONG_COUNT * sizes.button),
+      animated: false,
+    });
+  }
+
+  function renderEntry({ id, song, sectionName, isFirstInSection }: StageEntry, index: number) {
     const isCurrent = index === currentIndex;
     return (
-      <>
+      <View key={id} onLayout={isCurrent ? scrollToEntry : undefined}>
         {isFirstInSection && (
           <Text variant="label" color="date" role="heading" style={styles.sectionName}>
             {sectionName}
@@ -59,19 +62,15 @@ export function StageSongList({ entries, currentIndex, onChoose }: StageSongList
             {song.key}
           </Text>
         </Touchable>
-      </>
+      </View>
     );
   }
 
   return (
     <Column style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <FlashList
-        data={entries}
-        keyExtractor={(entry) => entry.id}
-        renderItem={renderEntry}
-        initialScrollIndex={Math.max(0, currentIndex - LEADING_SONG_COUNT)}
-        contentContainerStyle={styles.content}
-      />
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        {entries.map(renderEntry)}
+      </ScrollView>
     </Column>
   );
 }
