@@ -17,6 +17,11 @@ export async function upsertBackupState(db: Db, backupId: string, changes: Parti
     .onConflictDoUpdate({ target: backupStates.id, set: changes });
 }
 
+/** A backup without a row already counts as changed. */
+export async function markBackupsChanged(db: Db) {
+  await db.update(backupStates).set({ hasChanges: true });
+}
+
 export async function selectLatestRestore(db: Db) {
   const [restore] = await db.select().from(restores).orderBy(desc(restores.id)).limit(1);
   return restore ?? null;

@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection } from '@/ports/sqlite';
 
+import { markBackupsChanged } from './backup';
 import { migrateDatabase, runInTransaction } from './migrate';
 
 /** The handle that query modules take. It is valid only inside the callback that received it. */
@@ -41,7 +42,13 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   return {
     runQuery: (query) => mutex.runExclusive(() => query(db)),
     async runTransaction(mutation, scope = 'records') {
-      const result = await mutex.runExclusive(() => runInTransaction(connection, () => mutation(db)));
+      const result = await mutex.runExclusive(() =>
+        runInTransaction(connection, async () => {
+          // In the same transaction, so that a change is backed up even if the app is killed right after it.
+          if (scope === 'records') await markBackupsChanged(db);
+          return mutation(db);
+        }),
+      );
       listeners.forEach((listener) => listener(scope));
       return result;
     },

@@ -13,6 +13,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 
+import { splitIntoChunks } from '@/lib/collections';
 import type { Invoice, InvoiceDetail } from '@/lib/invoices/invoice';
 import type { Page } from '@/lib/page';
 
@@ -23,7 +24,7 @@ import { invoiceNumbers, invoices } from './schema/invoices';
 import { bookingPayments, moneyEntries } from './schema/money';
 import { venues } from './schema/venues';
 import { buildSearchText, omitSearchText } from './search-text';
-import { upsertRows } from './upsert';
+import { ROWS_PER_STATEMENT, upsertRows } from './upsert';
 
 /** A condition on `invoices` joined with `bookings`. Undefined matches every invoice. */
 export type InvoiceCondition = SQL | undefined;
@@ -117,4 +118,15 @@ export async function isInvoiceNumberUsed(db: Db, number: string): Promise<boole
 
 export async function insertInvoiceNumber(db: Db, number: string) {
   await db.insert(invoiceNumbers).values({ number });
+}
+
+/** Adds the numbers of `source` that `target` lacks, in their order of use. */
+export async function copyInvoiceNumbers(source: Db, target: Db) {
+  const rows = await source
+    .select({ number: invoiceNumbers.number })
+    .from(invoiceNumbers)
+    .orderBy(invoiceNumbers.id);
+  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
+    await target.insert(invoiceNumbers).values(chunk).onConflictDoNothing();
+  }
 }

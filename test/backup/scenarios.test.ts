@@ -13,7 +13,7 @@ import { getRestoreStatus, undoRestore } from '@/services/backup/restore-backup'
 import { updateSettings } from '@/services/settings';
 import { writeTaxId } from '@/services/tax-id-store';
 
-import { addPerson, addVenue } from '../factories';
+import { addBooking, addPerson, addVenue } from '../factories';
 import { createFakeKeyValueStore } from '../fakes/key-value-store';
 import { startTestServer, type TestServer } from '../server/test-server';
 import { createTestContext, restartApp, type TestContext } from '../test-context';
@@ -25,6 +25,7 @@ import {
   restoreFromCode,
 } from './backup-actions';
 import { dumpPhotoHashes, dumpUserData } from './data-dump';
+import { addInvoice } from '../invoice-factories';
 
 let server: TestServer;
 /** Has backed up one venue and one receipt. */
@@ -273,4 +274,20 @@ describe('deleting the backup', () => {
 
     expect((await firstPhone.database.runQuery(selectRecordCounts)).venues).toBe(1);
   });
+});
+
+test('a change is uploaded although the app was killed right after its commit', async () => {
+  await addVenue(firstPhone, { name: 'Harbor Hall' });
+
+  await runBackupQueue(await restartApp(firstPhone));
+
+  expect(await countBackedUpVenues()).toBe(2);
+});
+
+test('an invoice number that was issued after the restored backup is not reused', async () => {
+  await addInvoice(firstPhone, await addBooking(firstPhone));
+
+  await restoreFromCode(firstPhone, recoveryCode);
+
+  expect((await addInvoice(firstPhone, await addBooking(firstPhone))).number).toBe('INV-0002');
 });

@@ -67,10 +67,13 @@ describe('an upload', () => {
     expect(storage.snapshots).toHaveLength(1);
   });
 
-  test.each(['recordsCommitted', 'settingsChanged'] as const)('follows a later %s event', async (event) => {
+  test.each([
+    ['records', changeRecords],
+    ['settings', () => job.handleEvent('settingsChanged')],
+  ])('follows a later change of %s', async (_, makeChange) => {
     await vi.advanceTimersByTimeAsync(10 * BACKUP_DELAY_MS);
 
-    job.handleEvent(event);
+    await makeChange();
     await vi.advanceTimersByTimeAsync(BACKUP_DELAY_MS);
 
     expect(storage.snapshots).toHaveLength(2);

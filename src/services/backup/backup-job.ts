@@ -39,7 +39,7 @@ export function startBackupJob(context: ServiceContext): AppJob {
 
   async function processEvent(event: AppEvent) {
     scheduleQueueCheck();
-    if (event === 'recordsCommitted' || event === 'settingsChanged') await queueSnapshot(context);
+    if (event === 'settingsChanged') await queueSnapshot(context);
     if (event === 'foregrounded' || event === 'settingsChanged' || event === 'tierChanged') {
       await backgroundTasks.setBackupTaskScheduled(isBackupActive(context));
     }

@@ -6,6 +6,7 @@ import { replacePhotoDownloads } from '@/db/backup-photos';
 import { selectPersonIds } from '@/db/backup-records';
 import { type Db, openDatabase } from '@/db/database';
 import { copyDeviceTables } from '@/db/database-copy';
+import { copyInvoiceNumbers } from '@/db/invoices';
 import { decodeContainer, encodeContainer } from '@/lib/backup/container';
 import { parseSettings } from '@/lib/settings';
 import type { SqlConnection } from '@/ports/sqlite';
@@ -57,8 +58,8 @@ async function writeRestoreMarker(
 }
 
 /**
- * Replaces the records, settings, tax IDs and install secret, and keeps the `device_` tables. When it
- * rejects, nothing has changed. The caller holds the backup mutex.
+ * Replaces the records, settings, tax IDs and install secret, and keeps the `device_` tables and the
+ * used invoice numbers. When it rejects, nothing has changed. The caller holds the backup mutex.
  */
 export async function replaceInstallData(
   context: ServiceContext,
@@ -72,6 +73,7 @@ export async function replaceInstallData(
       await copyDeviceTables(appConnection, stagingConnection);
       await staging.runTransaction(async (stagingDb) => {
         const databases = { appConnection, appDb, stagingDb };
+        await copyInvoiceNumbers(appDb, stagingDb);
         await replacePhotoDownloads(stagingDb, (await loadPhotoPresence(context, stagingDb)).missingIds);
         await writeRestoreMarker(context, databases, values);
         await prepareSwitch(databases);
