@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, lte, ne, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lte, ne, or } from 'drizzle-orm';
 
 import type { MapVenue } from '@/lib/map/pins';
 
@@ -38,4 +38,8 @@ export function selectUnlocatedAddresses(db: Db, latestAttemptMs: number, limit:
 
 export function matchOtherTimeZone(timeZone: string): BookingCondition {
   return ne(bookings.timeZone, timeZone);
+}
+
+export function matchVenueWithoutTimeZone(db: Db): BookingCondition {
+  return inArray(bookings.venueId, db.select({ id }).from(venues).where(isNull(venues.timeZone)));
 }

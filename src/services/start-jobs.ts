@@ -1,5 +1,6 @@
 import type { AppJob } from './app-job';
 import { startBackupJob } from './backup/backup-job';
+import { startTimeZoneJob } from './bookings/time-zones';
 import { startCalendarJob } from './calendar-export/calendar-job';
 import type { ServiceContext } from './context';
 import { startGeocodingJob } from './map/geocoding-job';
@@ -10,6 +11,7 @@ import { startTravelJob } from './travel/travel-job';
 
 const JOB_STARTERS: ((context: ServiceContext) => AppJob)[] = [
   startTierJob,
+  startTimeZoneJob,
   startGeocodingJob,
   startTravelJob,
   startReminderJob,

@@ -1,37 +1,23 @@
-import { matchAll, matchVenue } from '@/db/booking-conditions';
-import { selectBookingDetails } from '@/db/booking-details';
+import { matchVenue } from '@/db/booking-conditions';
 import type { Db } from '@/db/database';
-import { matchOtherTimeZone, selectMapVenues } from '@/db/venue-locations';
+import { selectMapVenues } from '@/db/venue-locations';
 import { selectVenue, updateVenue } from '@/db/venues';
-import { calculateInstants } from '@/lib/booking-times';
 import type { Coordinates } from '@/lib/coordinates';
 import { requireRecord } from '@/lib/errors';
 import { buildManualLocation } from '@/lib/map/locations';
 import type { VenueLocation } from '@/lib/venue';
 
-import { writeBookings } from '../bookings/write-bookings';
+import { applyTimeZone } from '../bookings/time-zones';
 import type { ServiceContext } from '../context';
 
 export function listMapVenues({ database }: ServiceContext) {
   return database.runQuery(selectMapVenues);
 }
 
-/** Keeps the bookings' wall-clock times. */
-async function applyTimeZone(db: Db, venueId: string, timeZone: string) {
-  const bookings = await selectBookingDetails(
-    db,
-    matchAll(matchVenue(venueId), matchOtherTimeZone(timeZone)),
-  );
-  await writeBookings(
-    db,
-    bookings.map((booking) => ({ ...booking, timeZone, ...calculateInstants({ ...booking, timeZone }) })),
-  );
-}
-
 /** Also moves the venue's bookings to `location.timeZone`, when it is known. */
 export async function writeVenueLocation(db: Db, venueId: string, location: VenueLocation) {
   await updateVenue(db, venueId, location);
-  if (location.timeZone !== null) await applyTimeZone(db, venueId, location.timeZone);
+  if (location.timeZone !== null) await applyTimeZone(db, matchVenue(venueId), location.timeZone);
 }
 
 /** Removes or undoes a manual pin. Without a zone in `location`, the bookings return to the phone's. */
@@ -42,7 +28,7 @@ export function revertVenueLocation(
 ) {
   return database.runTransaction(async (db) => {
     await updateVenue(db, venueId, location);
-    await applyTimeZone(db, venueId, location.timeZone ?? ports.device.getTimeZone());
+    await applyTimeZone(db, matchVenue(venueId), location.timeZone ?? ports.device.getTimeZone());
   });
 }
 
