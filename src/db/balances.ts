@@ -1,12 +1,10 @@
-import { and, eq, gt, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { OpenCut } from '@/lib/books/open-cuts';
 
-import { type BookingCondition, matchNotCancelled } from './booking-conditions';
+import { type BookingCondition, matchBookingIds, matchNotCancelled } from './booking-conditions';
 import type { Db } from './database';
-import { matchBalanceInvoices } from './invoices';
 import { bookings, cuts } from './schema/bookings';
-import { invoices } from './schema/invoices';
 import { bookingPayments, cutPayments } from './schema/money';
 import { people } from './schema/people';
 
@@ -23,14 +21,9 @@ export function matchOwedToUser(nowMs: number): BookingCondition {
   return and(matchStarted(nowMs), gt(bookings.payCents, receivedCents));
 }
 
-/** Those of `matchOwedToUser`, and later bookings whose open balance has been invoiced. */
-export function matchReceivable(db: Db, nowMs: number): BookingCondition {
-  const invoicedIds = db.select({ id: invoices.bookingId }).from(invoices).where(matchBalanceInvoices());
-  return and(
-    matchNotCancelled(),
-    or(matchStarted(nowMs), inArray(bookings.id, invoicedIds)),
-    gt(bookings.payCents, receivedCents),
-  );
+/** Those of `matchOwedToUser`, and the bookings `invoicedIds`. */
+export function matchReceivable(nowMs: number, invoicedIds: string[]): BookingCondition {
+  return or(matchOwedToUser(nowMs), matchBookingIds(invoicedIds));
 }
 
 /** Bookings that have started and have an unpaid cut. */

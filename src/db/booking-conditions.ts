@@ -57,10 +57,15 @@ export function matchDefaultCommission(): BookingCondition {
   return and(matchOpen(), eq(bookings.hasCommissionOverride, false));
 }
 
-/** The open bookings that follow `booking` in its series. */
+/** The open bookings that follow `booking` in its series, or the cancelled ones when it is cancelled. */
 export function matchLaterInSeries(booking: Booking): BookingCondition {
   if (booking.seriesId === null) return matchBookingIds([]);
-  return and(eq(bookings.seriesId, booking.seriesId), gt(bookings.date, booking.date), matchOpen());
+  const status = booking.status === 'cancelled' ? 'cancelled' : 'booked';
+  return and(
+    eq(bookings.seriesId, booking.seriesId),
+    gt(bookings.date, booking.date),
+    eq(bookings.status, status),
+  );
 }
 
 export function orderByDistanceFrom(instantMs: number): SQL {

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, inArray, lte, or, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, getTableColumns, gt, inArray, lte, or, sql } from 'drizzle-orm';
 
 import { type CalendarDate, type DateRange, getMonthRange } from '@/lib/calendar-date';
 import {
@@ -38,7 +38,17 @@ export function selectEntriesInRange(db: Db, range: DateRange): Promise<MoneyEnt
   );
 }
 
-/** Newest first. The commission of a gig after `today` is left out, because it does not count yet. */
+/** The commission entries of gigs after `today`. */
+export async function sumUpcomingCommission(db: Db, today: CalendarDate) {
+  const row = await db
+    .select({ entryCount: count(), amountCents: sql<number>`coalesce(sum(${moneyEntries.amountCents}), 0)` })
+    .from(moneyEntries)
+    .where(and(gt(moneyEntries.date, today), eq(moneyEntries.isAutomatic, true)))
+    .get();
+  return row ?? { entryCount: 0, amountCents: 0 };
+}
+
+/** Newest first. The commission of gigs after `today` would fill the top, so only its own category lists it. */
 export function selectEntryPage(db: Db, filter: EntryFilter, today: CalendarDate, page: Page) {
   return db
     .select({
@@ -50,7 +60,9 @@ export function selectEntryPage(db: Db, filter: EntryFilter, today: CalendarDate
     .leftJoin(venues, eq(venues.id, bookings.venueId))
     .where(
       and(
-        or(eq(moneyEntries.isAutomatic, false), lte(moneyEntries.date, today)),
+        filter.category === 'commission'
+          ? undefined
+          : or(eq(moneyEntries.isAutomatic, false), lte(moneyEntries.date, today)),
         filter.kind ? eq(moneyEntries.kind, filter.kind) : undefined,
         filter.category ? eq(moneyEntries.category, filter.category) : undefined,
         filter.month ? matchEntryDates(getMonthRange(filter.month)) : undefined,

@@ -51,6 +51,19 @@ describe('status', () => {
   });
 });
 
+test.each([
+  ['before', 7, null],
+  ['after', 30, '2027-07-11'],
+])('a new booking leaves a follow-up %s its date, in %i days, as %s', async (_, reminderDays, expected) => {
+  const context = await createTestContext();
+  const { id: venueId } = await addVenue(context);
+  await logOutreach(context, venueId, { ...OUTREACH, reminderDays });
+
+  const { venue } = await addBooking(context, { venueId, date: '2027-06-19' });
+
+  expect(venue.outreachReminderDate).toBe(expected);
+});
+
 describe('the free tier', () => {
   test('counts archived venues toward its limit', async () => {
     const context = await createTestContext({ tier: 'free' });

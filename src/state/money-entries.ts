@@ -2,15 +2,19 @@ import { router } from 'expo-router';
 
 import { type EntryFilter, getEntryFeature, type MoneyEntry } from '@/lib/money-entry';
 import type { ServiceContext } from '@/services/context';
-import { listEntries } from '@/services/money/entries';
+import { getUpcomingCommission, listEntries } from '@/services/money/entries';
 import type { EntryDraftSource } from '@/services/money/entry-draft';
 
 import { openBooking } from './bookings';
-import { usePagedQuery } from './queries';
+import { usePagedQuery, useServiceQuery } from './queries';
 import { openFormWithinLimit } from './tier';
 
 export function useEntries(filter: EntryFilter) {
   return usePagedQuery(['entries', filter], (context, page) => listEntries(context, filter, page));
+}
+
+export function useUpcomingCommission() {
+  return useServiceQuery(['upcomingCommission'], getUpcomingCommission);
 }
 
 export function openEntryForm(id: string) {

@@ -9,7 +9,7 @@ test('a gig booked on a fresh install is still there after a reload', async ({ p
   await tapControls(page, 'Add “Copper Kettle”', 'Save venue', 'Saturday, June 19', 'Done');
   await typeText(page, 'Pay', '500');
   await tapControls(page, 'Book gig');
-  await expect(page.getByRole('button', { name: 'Tell band' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Book again' })).toBeVisible();
 
   await page.goto('/');
 

@@ -142,7 +142,7 @@ describe('the gig sheet', () => {
   test('Tell band shares the date, times and address', async () => {
     const context = await createTestContext();
     const venue = await addVenue(context, { address: '418 Mill Street, Salem, OR' });
-    const booking = await addBooking(context, { venueId: venue.id, arrivalTime: '18:30' });
+    const booking = await addBooking(context, { venueId: venue.id, type: 'band', arrivalTime: '18:30' });
     await renderApp(context, `/bookings/${booking.id}`);
 
     await tapControl('Tell band');

@@ -71,6 +71,18 @@ test('an agent’s net payment of 900 is recorded as the fee of 1,000', async ()
   await expectText('+$1,000');
 });
 
+test('the agent switch keeps a suggested balance of 1,000 at 1,000', async () => {
+  const context = await createTestContext();
+  const booking = await addBooking(context, { payCents: 100_000, commissionOverrideBasisPoints: 1_000 });
+  await renderApp(context, `/bookings/${booking.id}`);
+
+  await tapControl('Add payment');
+  await setSwitch('Agent kept their 10%', true);
+  await tapControl('Save payment');
+
+  await expectText('+$1,000');
+});
+
 test('wrapping up with the defaults takes two taps from Home', async () => {
   const context = await createTestContext();
   const booking = await addBooking(context, { date: PAST_DATE });

@@ -14,15 +14,18 @@ import { TabHeader } from '@/components/screen/TabHeader';
 import { StateMessage } from '@/components/StateMessage';
 import { getMonth } from '@/lib/calendar-date';
 import { NO_ENTRY_FILTER } from '@/lib/money-entry';
+import { formatCount } from '@/lib/text';
 import { useAction } from '@/state/actions';
-import { useEntries } from '@/state/money-entries';
-import { useToday } from '@/state/settings';
+import { useEntries, useUpcomingCommission } from '@/state/money-entries';
+import { useFormatter, useToday } from '@/state/settings';
 
 export default function MoneyScreen() {
   const currentMonth = getMonth(useToday());
   const [filter, setFilter] = useState(NO_ENTRY_FILTER);
   const [addEntry] = useAction((context) => showAddEntryMenu(context));
   const query = useEntries(filter);
+  const { data: commission } = useUpcomingCommission();
+  const { formatAmount } = useFormatter();
   const isFiltered = Object.values(filter).some((value) => value !== null);
 
   return (
@@ -46,6 +49,18 @@ export default function MoneyScreen() {
                 subtitle="Invoices, monthly audit, 1099s, exports"
                 onPress={() => router.push('/taxes')}
               />
+              {commission && commission.entryCount > 0 && (
+                <ListRow
+                  icon="percent"
+                  iconColor="expense"
+                  title="Commission to come"
+                  subtitle={`On ${formatCount(commission.entryCount, 'upcoming gig')}`}
+                  value={formatAmount(-commission.amountCents)}
+                  valueColor="expense"
+                  hasChevron
+                  onPress={() => setFilter({ kind: 'expense', category: 'commission', month: null })}
+                />
+              )}
             </RowGroup>
             {(isFiltered || query.items.length > 0) && (
               <EntryFilterChips filter={filter} onChange={setFilter} />

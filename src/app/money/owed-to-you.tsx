@@ -28,7 +28,7 @@ export default function OwedToYouScreen() {
         title={getBookingName(booking)}
         subtitle={joinParts([formatShortDate(booking.date, today), booking.isOverdue ? 'overdue' : dueText])}
         subtitleColor={booking.isOverdue ? 'expense' : undefined}
-        value={formatAmount(booking.balanceCents)}
+        value={formatAmount(booking.owedCents)}
         valueColor="income"
         hasChevron
         onPress={() => openBooking(booking.id)}
@@ -45,7 +45,7 @@ export default function OwedToYouScreen() {
           query.items.length > 0 && (
             <FigureCard
               label="Still to collect"
-              amountCents={sumBy(query.items, (booking) => booking.balanceCents)}
+              amountCents={sumBy(query.items, (booking) => booking.owedCents)}
               caption="For gigs you’ve played or invoiced, oldest first."
             />
           )

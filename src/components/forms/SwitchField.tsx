@@ -4,7 +4,10 @@ import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import type { FieldProps } from './field-props';
 
 type SwitchFieldProps<Values extends FieldValues, Input> = FieldProps<Values, Input> &
-  Pick<SwitchRowProps, 'icon' | 'iconColor'>;
+  Pick<SwitchRowProps, 'icon' | 'iconColor'> & {
+    /** Called after the user changed the value. */
+    onEdited?: (isOn: boolean) => void;
+  };
 
 /** A row for a `RowGroup`. */
 export function SwitchField<Values extends FieldValues, Input>({
@@ -12,10 +15,17 @@ export function SwitchField<Values extends FieldValues, Input>({
   name,
   label,
   hint,
+  onEdited,
   ...iconProps
 }: SwitchFieldProps<Values, Input>) {
   const { field } = useController({ control, name });
+
+  function handleChange(isOn: boolean) {
+    field.onChange(isOn);
+    onEdited?.(isOn);
+  }
+
   return (
-    <SwitchRow title={label} subtitle={hint} isOn={field.value} onChange={field.onChange} {...iconProps} />
+    <SwitchRow title={label} subtitle={hint} isOn={field.value} onChange={handleChange} {...iconProps} />
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Formatter } from '@/lib/formatter';
-import type { InvoiceView } from '@/lib/invoices/invoice-state';
+import { getOwedExtrasCents, type InvoiceView } from '@/lib/invoices/invoice-state';
 import { assertFeature } from '@/services/access';
 import { getBookingView } from '@/services/bookings/booking-view';
 import type { ServiceContext } from '@/services/context';
@@ -44,12 +44,12 @@ export async function sendDraft(context: ServiceContext, invoice: InvoiceView) {
 }
 
 /** Other income on the gig may be the invoice's extra lines, which only the user knows. Null when dismissed. */
-async function askAreExtrasRecorded(
+export async function askAreExtrasRecorded(
   context: ServiceContext,
   invoice: InvoiceView,
   { formatAmount }: Formatter,
 ): Promise<boolean | null> {
-  const openExtrasCents = invoice.openCents - invoice.openFeeCents;
+  const openExtrasCents = getOwedExtrasCents(invoice);
   const booking = await getBookingView(context, invoice.bookingId);
   const otherIncomeCents = (booking?.totals.otherIncomeCents ?? 0) - invoice.entryCents;
   if (openExtrasCents === 0 || otherIncomeCents <= 0) return false;

@@ -23,7 +23,7 @@ export function BalanceCards() {
       <Card style={styles.card} onPress={() => router.push('/money/owed-to-you')}>
         <Stat
           label="Owed to you"
-          value={receivables ? formatAmount(sumBy(receivables, (booking) => booking.balanceCents)) : '–'}
+          value={receivables ? formatAmount(sumBy(receivables, (booking) => booking.owedCents)) : '–'}
           caption={joinParts([
             formatCount(receivables?.length ?? 0, 'gig'),
             overdueCount > 0 && `${overdueCount} overdue`,

@@ -6,12 +6,12 @@ import {
   getPaymentFormValues,
   paymentFormSchema,
 } from '@/lib/books/payment-form';
-import { formatPercent, parseAmountCents } from '@/lib/money';
+import { calculateShareCents, formatAmountInput, formatPercent, parseAmountCents } from '@/lib/money';
 import type { Payment } from '@/lib/payment';
 import type { ServiceContext } from '@/services/context';
 import type { PaymentDraft } from '@/services/money/payment-draft';
 import { useAction } from '@/state/actions';
-import { useFormatter } from '@/state/settings';
+import { useFormatter, useSetting } from '@/state/settings';
 import { showToast } from '@/state/toast';
 
 import { Button } from '../Button';
@@ -42,6 +42,8 @@ export function PaymentForm<Record extends Payment>(props: PaymentFormProps<Reco
   const { title, draft, refundHint, savePayment, deletePayment, restorePayment } = props;
   const { payment, balanceCents, commissionBasisPoints } = draft;
   const { formatAmount } = useFormatter();
+  // A focused field reveals its amount.
+  const isPrivacyModeOn = useSetting('isPrivacyModeOn');
   const form = useRecordForm({
     schema: paymentFormSchema,
     defaultValues: getPaymentFormValues(payment),
@@ -52,6 +54,15 @@ export function PaymentForm<Record extends Payment>(props: PaymentFormProps<Reco
   const commissionHint = isNetOfCommission
     ? `Recorded as ${formatAmount(calculateGrossCents(parseAmountCents(amountText) ?? 0, draft))}, with the commission as an expense`
     : 'Turn on if this is what was left after it';
+
+  /** An amount that the user has not changed keeps recording the same payment. */
+  function convertSuggestedAmount(isNet: boolean) {
+    const grossCents = Math.abs(payment.amountCents);
+    const netCents = grossCents - calculateShareCents(grossCents, commissionBasisPoints);
+    if (parseAmountCents(amountText) === (isNet ? grossCents : netCents)) {
+      form.setValue('amountCents', formatAmountInput(isNet ? netCents : grossCents));
+    }
+  }
 
   const [removePayment] = useAction(async (context) => {
     await deletePayment(context, payment);
@@ -66,7 +77,12 @@ export function PaymentForm<Record extends Payment>(props: PaymentFormProps<Reco
         subtitle={balanceCents > 0 ? `${formatAmount(balanceCents)} still owed` : 'Nothing more is owed'}
       />
       <FieldRow weights={AMOUNT_AND_DATE_WEIGHTS}>
-        <AmountField control={control} name="amountCents" label="Amount" autoFocus={draft.isNew} />
+        <AmountField
+          control={control}
+          name="amountCents"
+          label="Amount"
+          autoFocus={draft.isNew && !isPrivacyModeOn}
+        />
         <DateField control={control} name="date" label="Paid on" />
       </FieldRow>
       <SelectField control={control} name="method" label="Paid by" options={PAYMENT_METHOD_OPTIONS} />
@@ -77,6 +93,7 @@ export function PaymentForm<Record extends Payment>(props: PaymentFormProps<Reco
             name="isNetOfCommission"
             label={`Agent kept their ${formatPercent(commissionBasisPoints)}`}
             hint={commissionHint}
+            onEdited={convertSuggestedAmount}
             icon="percent"
             iconColor="expense"
           />

@@ -1,7 +1,9 @@
 import type { ServiceContext } from '@/services/context';
+import { openBookingPicker } from '@/state/bookings';
 import { openNewEntryForm } from '@/state/money-entries';
 
 import { ENTRY_STYLES } from './entry-styles';
+import { openPaymentForm } from '../bookings/sheet/booking-routes';
 import { showMenu } from '../overlays/prompts';
 
 /** Asks for the kind of entry, then opens its form, linked to `bookingId` when it is given. */
@@ -18,12 +20,17 @@ export async function showAddEntryMenu(context: ServiceContext, bookingId?: stri
       },
       { value: 'mileage', label: 'Miles', description: 'A drive for work', ...ENTRY_STYLES.mileage },
       {
-        value: 'income',
-        label: 'Income',
-        description: 'Gig pay, merch, lessons, royalties',
-        ...ENTRY_STYLES.income,
+        value: 'gigPay',
+        label: 'Gig pay',
+        description: 'A deposit or the balance',
+        icon: 'calendar',
+        color: 'booked',
       },
+      { value: 'income', label: 'Income', description: 'Merch, lessons, royalties', ...ENTRY_STYLES.income },
     ],
   });
-  if (kind) await openNewEntryForm(context, { kind, bookingId });
+  if (kind === null) return;
+  if (kind !== 'gigPay') await openNewEntryForm(context, { kind, bookingId });
+  else if (bookingId) openPaymentForm(bookingId);
+  else openBookingPicker((booking) => openPaymentForm(booking.id));
 }

@@ -71,12 +71,18 @@ function listDuplicateEntries(entries: MoneyEntry[], bookings: BookingResult[]):
   return [...new Set([...repeats, ...repeatedPay])];
 }
 
+/** The shows of one day at one venue share a trip, so only the first is listed. */
+function listBookingsWithoutMiles(bookings: BookingResult[]): BookingResult[] {
+  return [...groupBy(bookings, (booking) => booking.date + booking.venueId).values()]
+    .filter((group) => group.every((booking) => booking.totals.distanceMiles === 0))
+    .flatMap((group) => group.slice(0, 1));
+}
+
 export function listAuditChecks(countedBookings: BookingResult[], entries: MoneyEntry[]): AuditCheck[] {
   const bookings = countedBookings.filter((booking) => booking.status !== 'cancelled');
   const typedEntries = entries.filter((entry) => !entry.isAutomatic);
   const unpaidBookings = bookings.filter((booking) => booking.totals.balanceCents > 0);
   const repeatedBookings = listRepeats(bookings, (booking) => [booking.venueId, booking.startTime]);
-  const bookingsWithoutMiles = bookings.filter((booking) => booking.totals.distanceMiles === 0);
   const expensesWithoutReceipt = typedEntries.filter(
     (entry) => entry.kind === 'expense' && entry.amountCents > 0 && !entry.receiptPhotoId,
   );
@@ -86,7 +92,7 @@ export function listAuditChecks(countedBookings: BookingResult[], entries: Money
     ),
     ...repeatedBookings.map((booking) => buildBookingCheck('duplicate', booking, booking.payCents)),
     ...listDuplicateEntries(typedEntries, bookings).map((entry) => buildEntryCheck('duplicate', entry)),
-    ...bookingsWithoutMiles.map((booking) => buildBookingCheck('missingMiles', booking, 0)),
+    ...listBookingsWithoutMiles(bookings).map((booking) => buildBookingCheck('missingMiles', booking, 0)),
     ...expensesWithoutReceipt.map((entry) => buildEntryCheck('missingReceipt', entry)),
   ];
 }

@@ -1,13 +1,17 @@
 import { type BookingDetail, type BookingStatus } from '../booking';
-import { calculateBalanceCents, calculateCutBalanceCents } from '../booking-totals';
+import { calculateCutBalanceCents } from '../booking-totals';
 import type { CalendarDate } from '../calendar-date';
 import { sumAmountCents } from '../collections';
 import type { CutDetail } from '../cuts';
 import type { Formatter } from '../formatter';
 
 /** A balance is overdue after its invoice's due date, else after the gig. */
-export function isBalanceOverdue(booking: BookingDetail, nowMs: number, today: CalendarDate): boolean {
-  if (calculateBalanceCents(booking) <= 0) return false;
+export function isBalanceOverdue(
+  booking: BookingDetail & { owedCents: number },
+  nowMs: number,
+  today: CalendarDate,
+): boolean {
+  if (booking.owedCents <= 0) return false;
   return booking.invoiceDueDate ? today > booking.invoiceDueDate : nowMs >= booking.endsAtMs;
 }
 

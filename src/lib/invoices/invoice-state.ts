@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../calendar-date';
-import { sumAmountCents } from '../collections';
+import { sumAmountCents, sumBy } from '../collections';
 import type { InvoiceDetail, InvoiceFigures } from './invoice';
 
 export const INVOICE_STATE_LABELS = {
@@ -81,4 +81,26 @@ export function buildInvoiceView(invoice: InvoiceDetail, today: CalendarDate): I
     openCents: isOpen ? unpaidCents : 0,
     openFeeCents: isOpen ? Math.max(0, feeBalanceCents) : 0,
   };
+}
+
+/** The part of a sent invoice's extra lines that is still owed. */
+export function getOwedExtrasCents(invoice: InvoiceView | undefined): number {
+  return invoice && isAwaitingPayment(invoice) ? invoice.openCents - invoice.openFeeCents : 0;
+}
+
+/** The payments above a booking's pay that went to the extra lines of its paid `invoices`. */
+export function calculateUncreditedCents(balanceCents: number, invoices: InvoiceView[]): number {
+  const extrasCents = sumBy(
+    invoices.filter((invoice) => invoice.state === 'paid'),
+    (invoice) => sumAmountCents(invoice.extraLines) - invoice.entryCents,
+  );
+  return Math.max(0, Math.min(extrasCents, -balanceCents));
+}
+
+/** A booking's `balanceCents` with the extra lines of its `invoices`. Negative when the client overpaid. */
+export function calculateOwedCents(balanceCents: number, invoices: InvoiceView[]): number {
+  const owedExtrasCents = sumBy(invoices, getOwedExtrasCents);
+  return owedExtrasCents > 0
+    ? Math.max(0, balanceCents) + owedExtrasCents
+    : balanceCents + calculateUncreditedCents(balanceCents, invoices);
 }

@@ -2,19 +2,26 @@ import { matchLaterInSeries } from '@/db/booking-conditions';
 import { selectBookingDetail } from '@/db/booking-details';
 import { hasBookings } from '@/db/bookings';
 import type { Db } from '@/db/database';
+import { matchBookingInvoices } from '@/db/invoices';
 import { selectVenue } from '@/db/venues';
 import type { BookingDetail } from '@/lib/booking';
 import { type BookingTotals, calculateBookingTotals } from '@/lib/booking-totals';
 import { requireRecord } from '@/lib/errors';
+import { calculateOwedCents, type InvoiceView, isInvoiceOpen } from '@/lib/invoices/invoice-state';
 import type { Venue } from '@/lib/venue';
 
 import type { ServiceContext } from '../context';
+import { loadInvoiceViews } from '../invoices/invoice-views';
 import { getMileageRates } from '../settings';
 
 /** Everything that the gig sheet displays about one booking. */
 export interface BookingView extends BookingDetail {
   venue: Venue;
   totals: BookingTotals;
+  /** The balance of the pay, with the extra lines that were invoiced. */
+  owedCents: number;
+  /** The draft, or the sent invoice on which money is owed. */
+  openInvoice: InvoiceView | undefined;
   hasLaterInSeries: boolean;
 }
 
@@ -25,10 +32,14 @@ export async function loadBookingView(
 ): Promise<BookingView | null> {
   const booking = await selectBookingDetail(db, id);
   if (!booking) return null;
+  const totals = calculateBookingTotals(booking, getMileageRates(context));
+  const invoices = await loadInvoiceViews(context, db, matchBookingInvoices(id));
   return {
     ...booking,
     venue: requireRecord(await selectVenue(db, booking.venueId), 'venue'),
-    totals: calculateBookingTotals(booking, getMileageRates(context)),
+    totals,
+    owedCents: calculateOwedCents(totals.balanceCents, invoices),
+    openInvoice: invoices.find(isInvoiceOpen),
     hasLaterInSeries: await hasBookings(db, matchLaterInSeries(booking)),
   };
 }

@@ -18,14 +18,17 @@ import {
   reloadBooking,
 } from '@test/factories';
 import { TODAY } from '@test/fakes/device';
-import { createTestContext, restartApp } from '@test/test-context';
+import { createTestContext, restartApp, type TestContext } from '@test/test-context';
 
+import { deleteBooking } from './delete-booking';
 import { saveBand } from '../bands';
 import { getBookingDraft, listOverlappingBookings } from './booking-draft';
 import { listMonthBookings, listUpcomingBookings } from './booking-lists';
 import { setBookingStatus } from './booking-status';
 import { setDefaultCommission } from './default-commission';
 import { createBooking, editBooking } from './save-booking';
+import { applyDeviceTimeZone } from './time-zones';
+import { setManualPin } from '../map/venue-locations';
 import { markCutsPaid } from '../money/mark-paid';
 
 const TEN_PERCENT_COMMISSION = { settings: { defaultCommissionBasisPoints: 1_000 } };
@@ -236,6 +239,23 @@ describe('a series', () => {
     );
   });
 
+  test('deletes a booking together with the later ones', async () => {
+    const { context, bookings } = await addWeeklySeries('2027-07-02');
+
+    await deleteBooking(context, bookings[1]!.id, 'following');
+
+    expect(await listMonthBookings(context, '2027-07')).toEqual([bookings[0]]);
+  });
+
+  test('un-cancels a booking together with the later ones', async () => {
+    const { context, bookings } = await addWeeklySeries('2027-07-02');
+    await setBookingStatus(context, bookings[0]!.id, 'cancelled', 'following');
+
+    await setBookingStatus(context, bookings[0]!.id, 'booked', 'following');
+
+    expect(await listMonthBookings(context, '2027-07')).toEqual(bookings);
+  });
+
   test('keeps a later booking’s own notes when an edit changes only the pay', async () => {
     const { context, bookings } = await addWeeklySeries('2027-07-02');
     const first = await reloadBooking(context, bookings[0]!);
@@ -259,6 +279,36 @@ test.each([
   context.ports.device.nowMs = Date.parse(`2027-06-12T${time}-07:00`);
 
   expect(await listUpcomingBookings(context, 15, FIRST_PAGE)).toHaveLength(expectedCount);
+});
+
+describe('after the phone moves to another time zone', () => {
+  async function moveToChicago(context: TestContext, booking: { id: string }) {
+    context.ports.device.timeZone = 'America/Chicago';
+    await applyDeviceTimeZone(context);
+    return reloadBooking(context, booking);
+  }
+
+  test('a booking at a venue without a zone starts at its wall-clock time there', async () => {
+    const context = await createTestContext();
+    const booking = await addBooking(context, { date: '2027-06-19', startTime: '20:00' });
+
+    expect((await moveToChicago(context, booking)).startsAtMs).toBe(Date.parse('2027-06-19T20:00-05:00'));
+  });
+
+  test('a booking keeps the zone of its venue', async () => {
+    const context = await createTestContext();
+    const booking = await addBooking(context);
+    await setManualPin(context, booking.venueId, { latitude: 40.73, longitude: -73.99 });
+
+    expect((await moveToChicago(context, booking)).timeZone).toBe('America/New_York');
+  });
+
+  test('a past booking keeps its zone', async () => {
+    const context = await createTestContext();
+    const booking = await addBooking(context, { date: '2027-06-04' });
+
+    expect(await moveToChicago(context, booking)).toEqual(booking);
+  });
 });
 
 test('a failure while writing the cuts rolls the booking back', async () => {

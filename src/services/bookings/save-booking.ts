@@ -15,7 +15,12 @@ import { listRepeatDates, NO_REPEAT } from '@/lib/repeat';
 
 import type { ServiceContext } from '../context';
 import { loadBookingsInScope } from './series';
-import { isBookingUpcoming, markVenueBooked, refreshVenueStatus } from './venue-status';
+import {
+  clearAnsweredFollowUp,
+  isBookingUpcoming,
+  markVenueBooked,
+  refreshVenueStatus,
+} from './venue-status';
 import { writeBookings } from './write-bookings';
 
 /** The venue's zone, else the phone's. */
@@ -47,8 +52,10 @@ export function createBooking(
 
     await writeBookings(db, bookings);
     await upsertCuts(db, cuts);
-    if (bookings.some((booking) => isBookingUpcoming(booking, getNowMs())))
+    if (bookings.some((booking) => isBookingUpcoming(booking, getNowMs()))) {
       await markVenueBooked(db, input.venueId);
+      await clearAnsweredFollowUp(db, input.venueId, input.date);
+    }
     return firstId;
   });
 }

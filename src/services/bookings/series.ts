@@ -4,7 +4,7 @@ import type { Db } from '@/db/database';
 import type { BookingDetail, SeriesScope } from '@/lib/booking';
 import { requireRecord } from '@/lib/errors';
 
-/** Returns the booking `id`, followed by the later open bookings of its series when `scope` includes them. */
+/** Returns the booking `id`, followed by the later bookings of its series when `scope` includes them. */
 export async function loadBookingsInScope(
   db: Db,
   id: string,

@@ -3,8 +3,10 @@ import { countBookingsByStatus } from '@/db/bookings';
 import type { Db } from '@/db/database';
 import { selectVenue, updateVenue } from '@/db/venues';
 import type { Booking } from '@/lib/booking';
+import type { CalendarDate } from '@/lib/calendar-date';
 import { requireRecord } from '@/lib/errors';
 import { getStatusAfterBookingClosed } from '@/lib/venue';
+import { isFollowUpDue } from '@/lib/venue-activity';
 
 export function isBookingUpcoming(booking: Booking, nowMs: number): boolean {
   return booking.status === 'booked' && booking.endsAtMs > nowMs;
@@ -12,6 +14,12 @@ export function isBookingUpcoming(booking: Booking, nowMs: number): boolean {
 
 export async function markVenueBooked(db: Db, venueId: string) {
   await updateVenue(db, venueId, { status: 'booked' });
+}
+
+/** A new booking answers a follow-up that falls on or before `bookingDate`. A later one stays. */
+export async function clearAnsweredFollowUp(db: Db, venueId: string, bookingDate: CalendarDate) {
+  const venue = requireRecord(await selectVenue(db, venueId), 'venue');
+  if (isFollowUpDue(venue, bookingDate)) await updateVenue(db, venueId, { outreachReminderDate: null });
 }
 
 /** Call it after a booking at the venue was completed, cancelled, deleted or moved elsewhere. */

@@ -3,11 +3,12 @@ import type { Db } from '@/db/database';
 import { isInvoiceNumberUsed, matchBookingInvoices, selectLastInvoiceNumber } from '@/db/invoices';
 import { selectVenue } from '@/db/venues';
 import type { BookingDetail } from '@/lib/booking';
+import { calculateBalanceCents } from '@/lib/booking-totals';
 import type { CalendarDate } from '@/lib/calendar-date';
-import { sumAmountCents, sumBy } from '@/lib/collections';
+import { sumAmountCents } from '@/lib/collections';
 import { getDefaultInvoiceDates, type InvoiceInput } from '@/lib/invoices/invoice-form';
 import { FIRST_INVOICE_NUMBER, incrementInvoiceNumber } from '@/lib/invoices/invoice-number';
-import { type InvoiceView, isInvoiceOpen } from '@/lib/invoices/invoice-state';
+import { calculateUncreditedCents, type InvoiceView, isInvoiceOpen } from '@/lib/invoices/invoice-state';
 
 import { getToday, type ServiceContext } from '../context';
 import { loadInvoiceViews } from './invoice-views';
@@ -27,15 +28,6 @@ async function loadNextNumber(db: Db): Promise<string> {
   let number = (await selectLastInvoiceNumber(db)) ?? FIRST_INVOICE_NUMBER;
   while (await isInvoiceNumberUsed(db, number)) number = incrementInvoiceNumber(number);
   return number;
-}
-
-/** The payments above the booking's pay that went to the extra lines of `earlierInvoices`. */
-function calculateUncreditedCents(booking: BookingDetail, earlierInvoices: InvoiceView[]): number {
-  const extrasCents = sumBy(
-    earlierInvoices.filter((invoice) => invoice.state === 'paid'),
-    (invoice) => sumAmountCents(invoice.extraLines) - invoice.entryCents,
-  );
-  return Math.max(0, Math.min(extrasCents, sumAmountCents(booking.payments) - booking.payCents));
 }
 
 /** Takes the client from `previousInvoice`, and also its lines when it was voided. */
@@ -71,7 +63,7 @@ export async function loadInvoiceDraft(
   if (!booking) return null;
   const invoices = await loadInvoiceViews(context, db, matchBookingInvoices(bookingId));
   const openInvoice = invoices.find(isInvoiceOpen);
-  const uncreditedCents = calculateUncreditedCents(booking, invoices);
+  const uncreditedCents = calculateUncreditedCents(calculateBalanceCents(booking), invoices);
   return {
     booking,
     openInvoice,

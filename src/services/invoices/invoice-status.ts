@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/lib/calendar-date';
 import { UserError } from '@/lib/errors';
 import type { Invoice } from '@/lib/invoices/invoice';
 import { getInvoiceSnapshot } from '@/lib/invoices/invoice-snapshot';
-import type { InvoiceState, InvoiceView } from '@/lib/invoices/invoice-state';
+import { getOwedExtrasCents, type InvoiceState, type InvoiceView } from '@/lib/invoices/invoice-state';
 import { buildMoneyEntry } from '@/lib/money-entry';
 import type { Payment } from '@/lib/payment';
 
@@ -82,7 +82,7 @@ async function writeFeePayment(
 
 /** Records what is open of the extra lines in the invoice's one income entry, and returns the entry's id. */
 async function writeExtrasEntry(context: ServiceContext, db: Db, invoice: InvoiceView, date: CalendarDate) {
-  const openExtrasCents = invoice.openCents - invoice.openFeeCents;
+  const openExtrasCents = getOwedExtrasCents(invoice);
   if (openExtrasCents === 0) return invoice.entryId;
   const entry = buildMoneyEntry({
     id: invoice.entryId ?? context.ports.device.createId(),
@@ -97,14 +97,27 @@ async function writeExtrasEntry(context: ServiceContext, db: Db, invoice: Invoic
   return entry.id;
 }
 
-export function markInvoicePaid(context: ServiceContext, id: string, payment: InvoicePayment) {
-  return changeInvoice(context, id, ['sent', 'overdue'], async (invoice, db) => ({
+/** Records what is open of `invoice` inside the caller's transaction, and returns the invoice to save. */
+export async function writeInvoicePayment(
+  context: ServiceContext,
+  db: Db,
+  invoice: InvoiceView,
+  payment: InvoicePayment,
+): Promise<Invoice> {
+  return {
+    ...invoice,
     status: 'paid',
     paymentId: await writeFeePayment(context, db, invoice, payment),
     entryId: payment.areExtrasRecorded
       ? invoice.entryId
       : await writeExtrasEntry(context, db, invoice, payment.date),
-  }));
+  };
+}
+
+export function markInvoicePaid(context: ServiceContext, id: string, payment: InvoicePayment) {
+  return changeInvoice(context, id, ['sent', 'overdue'], (invoice, db) =>
+    writeInvoicePayment(context, db, invoice, payment),
+  );
 }
 
 /** Removes what `markInvoicePaid` recorded, and no payment that was recorded elsewhere. */

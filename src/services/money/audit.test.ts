@@ -102,6 +102,15 @@ describe('the check list', () => {
     ]);
   });
 
+  test('accepts one trip for two shows at a venue on one day', async () => {
+    const context = await createTestContext();
+    const { id, venueId } = await addBooking(context, { date: PAST_DATE, payCents: 0 });
+    await addBooking(context, { date: PAST_DATE, payCents: 0, venueId, startTime: '22:00' });
+    await addEntry(context, { kind: 'mileage', bookingId: id, distance: 12 });
+
+    expect((await getMonthlyAudit(context, '2027-06')).checks).toEqual([]);
+  });
+
   test('names an expense without a receipt', async () => {
     const context = await createTestContext();
     await addEntry(context);

@@ -4,8 +4,10 @@ import { calculateCutBalanceCents } from '@/lib/booking-totals';
 import { TierError } from '@/lib/tiers';
 import { addBandBooking, addBooking, addBookingPayment, changeBooking, reloadBooking } from '@test/factories';
 import { TODAY } from '@test/fakes/device';
+import { addSentInvoice } from '@test/invoice-factories';
 import { createTestContext } from '@test/test-context';
 
+import { getCutPaymentDraft } from './payment-draft';
 import { listAttentionItems } from '../attention';
 import { getPersonBalance, listOwedPeople, listReceivables } from './balances';
 import { writeOffBalance } from './booking-payments';
@@ -14,6 +16,7 @@ import { markCutsPaid } from './mark-paid';
 import { setBookingStatus } from '../bookings/booking-status';
 
 const PAST_DATE = '2027-06-04';
+const EXTRA_HOUR = { extraLines: [{ description: 'Extra hour', amountCents: 15_000 }] };
 const CASH_TODAY = { date: TODAY, method: 'cash' } as const;
 
 describe('owed to the user', () => {
@@ -24,7 +27,25 @@ describe('owed to the user', () => {
     await addBookingPayment(context, booking, { amountCents: 20_000 });
     await addBookingPayment(context, booking, { amountCents: -5_000 });
 
-    expect(await listReceivables(context)).toMatchObject([{ balanceCents: 35_000, isOverdue: true }]);
+    expect(await listReceivables(context)).toMatchObject([{ owedCents: 35_000, isOverdue: true }]);
+  });
+
+  test('includes the extra lines of a sent invoice, after the pay has arrived', async () => {
+    const context = await createTestContext();
+    const booking = await addBooking(context, { date: PAST_DATE });
+    await addSentInvoice(context, booking, EXTRA_HOUR);
+    await addBookingPayment(context, booking);
+
+    expect(await listReceivables(context)).toMatchObject([{ owedCents: 15_000 }]);
+  });
+
+  test('is not overpaid when a payment covers the pay and the extra lines', async () => {
+    const context = await createTestContext();
+    const booking = await addBooking(context, { payCents: 50_000 });
+    await addSentInvoice(context, booking, EXTRA_HOUR);
+    await addBookingPayment(context, booking, { amountCents: 65_000 });
+
+    expect((await reloadBooking(context, booking)).owedCents).toBe(0);
   });
 
   test('excludes a gig that has not started', async () => {
@@ -88,6 +109,16 @@ describe('owed to bandmates', () => {
     const { cuts, status } = await changeBooking(context, booking, { payCents: 40_000 });
 
     expect(calculateCutBalanceCents(cuts[0]!, status)).toBe(-2_000);
+  });
+
+  test('offers an overpayment as a refund', async () => {
+    const context = await createTestContext();
+    const booking = await addBandBooking(context, { payCents: 50_000 });
+    const cutId = booking.cuts[0]!.id;
+    await markCutsPaid(context, [cutId], CASH_TODAY);
+    await changeBooking(context, booking, { payCents: 40_000 });
+
+    expect((await getCutPaymentDraft(context, cutId))?.payment.amountCents).toBe(-2_000);
   });
 
   test('counts in the gig’s year, and a payment in its own', async () => {

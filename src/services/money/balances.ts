@@ -8,27 +8,42 @@ import { calculateBalanceCents } from '@/lib/booking-totals';
 import { sumByPerson, sumByYear } from '@/lib/books/open-cuts';
 import { isBalanceOverdue } from '@/lib/books/payment-status';
 import { getYear, getYearRange } from '@/lib/calendar-date';
+import { groupBy } from '@/lib/collections';
 import { formatRelativeDate } from '@/lib/date-format';
-import { isAwaitingPayment } from '@/lib/invoices/invoice-state';
+import { calculateOwedCents, isAwaitingPayment } from '@/lib/invoices/invoice-state';
 
 import { assertFeature } from '../access';
 import { getToday, type ServiceContext } from '../context';
 import { loadUnpaidInvoices } from '../invoices/invoice-views';
 
 export interface Receivable extends BookingDetail {
-  balanceCents: number;
+  /** The balance of the pay, with the extra lines that were invoiced. */
+  owedCents: number;
   isOverdue: boolean;
+  hasSentInvoice: boolean;
 }
 
 async function loadReceivables(context: ServiceContext, db: Db): Promise<Receivable[]> {
   const nowMs = context.ports.device.getNowMs();
   const today = getToday(context);
-  const bookings = await selectBookingDetails(db, matchReceivable(db, nowMs));
-  return bookings.map((booking) => ({
-    ...booking,
-    balanceCents: calculateBalanceCents(booking),
-    isOverdue: isBalanceOverdue(booking, nowMs, today),
-  }));
+  const sentInvoices = (await loadUnpaidInvoices(context, db)).filter(isAwaitingPayment);
+  const invoicesByBookingId = groupBy(sentInvoices, (invoice) => invoice.bookingId);
+  const invoicedIds = sentInvoices
+    .filter((invoice) => invoice.depositCents === null)
+    .map((invoice) => invoice.bookingId);
+  const bookings = await selectBookingDetails(db, matchReceivable(nowMs, invoicedIds));
+  return bookings.map((booking) => {
+    const invoices = invoicesByBookingId.get(booking.id) ?? [];
+    const receivable = {
+      ...booking,
+      owedCents: calculateOwedCents(calculateBalanceCents(booking), invoices),
+    };
+    return {
+      ...receivable,
+      isOverdue: isBalanceOverdue(receivable, nowMs, today),
+      hasSentInvoice: invoices.length > 0,
+    };
+  });
 }
 
 /** The gigs behind "Owed to you", oldest first. */
@@ -39,19 +54,14 @@ export function listReceivables(context: ServiceContext): Promise<Receivable[]> 
 /** A gig that is not wrapped up, or whose invoice awaits payment, already has a row of that kind. */
 export async function loadOverdueBalanceItems(context: ServiceContext, db: Db): Promise<AttentionItem[]> {
   const today = getToday(context);
-  const invoicedIds = (await loadUnpaidInvoices(context, db))
-    .filter(isAwaitingPayment)
-    .map((invoice) => invoice.bookingId);
   return (await loadReceivables(context, db))
-    .filter(
-      (booking) => booking.isOverdue && booking.status === 'completed' && !invoicedIds.includes(booking.id),
-    )
+    .filter((booking) => booking.isOverdue && booking.status === 'completed' && !booking.hasSentInvoice)
     .map((booking) => ({
       kind: 'overdueBalance',
       recordId: booking.id,
       title: `${booking.clientName || getBookingName(booking)} owes you`,
       detail: `Played ${formatRelativeDate(booking.date, today)}`,
-      amountCents: booking.balanceCents,
+      amountCents: booking.owedCents,
     }));
 }
 

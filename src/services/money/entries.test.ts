@@ -9,7 +9,7 @@ import { createTestContext, type TestContext } from '@test/test-context';
 
 import { saveBand } from '../bands';
 import { updateSettings } from '../settings';
-import { deleteEntry, listEntries, saveEntry } from './entries';
+import { deleteEntry, getUpcomingCommission, listEntries, saveEntry } from './entries';
 import { getEntryDraft, getEntryFormValuesById } from './entry-draft';
 
 function listAllEntries(context: TestContext) {
@@ -127,4 +127,26 @@ test('links new tips to last night’s gig', async () => {
   const { id, date } = await addBooking(context, { date: '2027-06-10' });
 
   expect(await getEntryDraft(context, { kind: 'tip' })).toMatchObject({ bookingId: id, date });
+});
+
+describe('the commission of an upcoming gig', () => {
+  async function createContextWithCommission() {
+    const context = await createTestContext();
+    await addBooking(context, { payCents: 40_000, commissionOverrideBasisPoints: 1_500 });
+    return context;
+  }
+
+  test('counts as commission to come', async () => {
+    const context = await createContextWithCommission();
+
+    expect(await getUpcomingCommission(context)).toEqual({ entryCount: 1, amountCents: 6_000 });
+  });
+
+  test('is listed under its category', async () => {
+    const context = await createContextWithCommission();
+
+    const entries = await listEntries(context, { ...NO_ENTRY_FILTER, category: 'commission' }, FIRST_PAGE);
+
+    expect(entries).toMatchObject([{ amountCents: 6_000 }]);
+  });
 });

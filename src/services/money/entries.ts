@@ -4,6 +4,7 @@ import {
   deleteMoneyEntryRows,
   selectEntryPage,
   selectMoneyEntry,
+  sumUpcomingCommission,
   upsertMoneyEntries,
 } from '@/db/money-entries';
 import { buildEntryFromInput, type EntryInput, isGigPay } from '@/lib/entry-form';
@@ -17,6 +18,10 @@ import { writeBookingPayment } from './booking-payments';
 
 export function listEntries(context: ServiceContext, filter: EntryFilter, page: Page) {
   return context.database.runQuery((db) => selectEntryPage(db, filter, getToday(context), page));
+}
+
+export function getUpcomingCommission(context: ServiceContext) {
+  return context.database.runQuery((db) => sumUpcomingCommission(db, getToday(context)));
 }
 
 async function loadTypedEntry(db: Db, id: string): Promise<MoneyEntry> {

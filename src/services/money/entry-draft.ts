@@ -22,12 +22,16 @@ export type EntryDraftSource = { kind?: MoneyEntryKind; bookingId?: string };
 /** Tips and miles that are logged this soon after a gig most likely belong to it. */
 const RECENT_BOOKING_MS = 14 * HOUR_MS;
 
-/** The last trip logged to the venue, else a round trip over the route there, else no distance. */
+/**
+ * The last trip logged to the venue, else a round trip over the route there. It has no distance when
+ * that day's trip is already logged, as for the second show of a night.
+ */
 export async function loadSuggestedTrip(
   db: Db,
-  venueId: string,
+  { venueId, date }: Pick<BookingSummary, 'venueId' | 'date'>,
 ): Promise<Pick<MoneyEntry, 'distanceMiles' | 'isRoundTrip'>> {
   const lastTrip = await selectLastTripToVenue(db, venueId);
+  if (lastTrip?.date === date) return { distanceMiles: 0, isRoundTrip: true };
   if (lastTrip) return { distanceMiles: lastTrip.distanceMiles, isRoundTrip: lastTrip.isRoundTrip };
   const routeMiles = (await loadRouteDistanceMiles(db, venueId)) ?? 0;
   return { distanceMiles: (2 * Math.round(routeMiles * 10)) / 10, isRoundTrip: true };
@@ -59,7 +63,7 @@ export function getEntryDraft(context: ServiceContext, source: EntryDraftSource)
   return context.database.runQuery(async (db) => {
     const booking = await loadLinkedBooking(context, db, source);
     const bookingFields = booking && {
-      ...(await loadSuggestedTrip(db, booking.venueId)),
+      ...(await loadSuggestedTrip(db, booking)),
       bookingId: booking.id,
       date: getEarlierDate(booking.date, today),
       destination: booking.venueName,

@@ -17,12 +17,8 @@ export interface PaymentDraft<Record extends Payment> extends PaymentTerms {
   partyName: string;
 }
 
-function buildNewPayment(context: ServiceContext, balanceCents: number) {
-  return {
-    id: context.ports.device.createId(),
-    date: getToday(context),
-    amountCents: Math.max(0, balanceCents),
-  };
+function buildNewPayment(context: ServiceContext, amountCents: number) {
+  return { id: context.ports.device.createId(), date: getToday(context), amountCents };
 }
 
 /** Returns null when the booking, or the payment `id`, is gone. */
@@ -38,7 +34,7 @@ export function getBookingPaymentDraft(
     const payment = id
       ? booking.payments.find((stored) => stored.id === id)
       : {
-          ...buildNewPayment(context, balanceCents),
+          ...buildNewPayment(context, Math.max(0, balanceCents)),
           bookingId,
           method: await selectLastVenuePaymentMethod(db, booking.venueId),
         };
@@ -50,7 +46,7 @@ export function getBookingPaymentDraft(
   });
 }
 
-/** Returns null when the cut, or the payment `id`, is gone. */
+/** A new payment on an overpaid cut starts as a refund. Returns null when the cut, or the payment `id`, is gone. */
 export async function getCutPaymentDraft(
   context: ServiceContext,
   cutId: string,

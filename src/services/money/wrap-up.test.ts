@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { wrapUpFormSchema, type WrapUpFormValues } from '@/lib/books/wrap-up';
 import { addBandBooking, addBooking, addBookingPayment, addEntry, reloadBooking } from '@test/factories';
+import { addInvoice, addSentInvoice } from '@test/invoice-factories';
 import { createTestContext, type TestContext } from '@test/test-context';
 
 import { getWrapUpDraft, wrapUpBooking } from './wrap-up';
@@ -41,6 +42,36 @@ test('takes the miles of the last trip to the venue', async () => {
   const { totals } = await submitWrapUp(context, await addBooking(context, { ...LAST_NIGHT, venueId }));
 
   expect(totals.distanceMiles).toBe(24);
+});
+
+test('suggests no second trip for the second show of a night', async () => {
+  const context = await createTestContext();
+  const earlyShow = await addBooking(context, LAST_NIGHT);
+  const lateShow = await addBooking(context, { ...LAST_NIGHT, venueId: earlyShow.venueId });
+  await submitWrapUp(context, earlyShow, { distance: '24' });
+
+  expect((await submitWrapUp(context, lateShow)).totals.distanceMiles).toBe(0);
+});
+
+test('"In full" also pays the extra lines of a sent invoice', async () => {
+  const context = await createTestContext();
+  const booking = await addBooking(context, { ...LAST_NIGHT, payCents: 50_000 });
+  await addSentInvoice(context, booking, {
+    extraLines: [{ description: 'Extra hour', amountCents: 15_000 }],
+  });
+
+  expect(await submitWrapUp(context, booking, { receivedPart: 'full' })).toMatchObject({
+    openInvoice: undefined,
+    totals: { receivedCents: 50_000, otherIncomeCents: 15_000 },
+  });
+});
+
+test('records no payment by default while an invoice waits to be sent', async () => {
+  const context = await createTestContext();
+  const booking = await addBooking(context, LAST_NIGHT);
+  await addInvoice(context, booking);
+
+  expect((await submitWrapUp(context, booking)).payments).toEqual([]);
 });
 
 test('pays only the bandmates that were ticked', async () => {

@@ -88,7 +88,7 @@ export function LineupFields({ form }: BookingFieldsProps) {
           <ListRow
             icon="user-plus"
             iconColor="person"
-            title="Add a player"
+            title="Add someone"
             onPress={() => pickNewPlayer(addPlayer)}
           />
         )}

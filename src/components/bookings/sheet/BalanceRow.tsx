@@ -1,5 +1,6 @@
 import { isBalanceOverdue } from '@/lib/books/payment-status';
 import { formatShortDate } from '@/lib/date-format';
+import { getOwedExtrasCents } from '@/lib/invoices/invoice-state';
 import { useAction } from '@/state/actions';
 import { useNowMs } from '@/state/clock';
 import { useFormatter, useToday } from '@/state/settings';
@@ -7,24 +8,29 @@ import { useFormatter, useToday } from '@/state/settings';
 import type { BookingProps } from './booking-props';
 import { openPaymentForm } from './booking-routes';
 import { Button } from '../../Button';
+import { promptInvoicePaid } from '../../invoices/invoice-actions';
 import { ListRow } from '../../ListRow';
 import { promptBookingPaid } from '../../money/mark-paid';
 
 export function BalanceRow({ booking }: BookingProps) {
   const today = useToday();
-  const balance = useFormatter().formatAmount(booking.totals.balanceCents);
+  const formatter = useFormatter();
+  const balance = formatter.formatAmount(booking.owedCents);
+  const invoiceWithExtras = getOwedExtrasCents(booking.openInvoice) > 0 ? booking.openInvoice : undefined;
   const isOverdue = isBalanceOverdue(booking, useNowMs(), today);
   const [markPaid] = useAction((context) =>
-    promptBookingPaid(context, booking.id, {
-      title: `${balance} received`,
-      onOtherAmount: () => openPaymentForm(booking.id),
-    }),
+    invoiceWithExtras
+      ? promptInvoicePaid(context, invoiceWithExtras, formatter)
+      : promptBookingPaid(context, booking.id, {
+          title: `${balance} received`,
+          onOtherAmount: () => openPaymentForm(booking.id),
+        }),
   );
   return (
     <ListRow
       icon="clock"
       iconColor={isOverdue ? 'expense' : 'date'}
-      title={`${balance} balance`}
+      title={`${balance} ${invoiceWithExtras ? 'with extras' : 'balance'}`}
       subtitle={`${isOverdue ? 'Was due' : 'Due'} ${formatShortDate(booking.invoiceDueDate ?? booking.date, today)}`}
       subtitleColor={isOverdue ? 'expense' : undefined}
       trailing={

@@ -39,20 +39,25 @@ async function confirmWriteOff(context: ServiceContext, booking: BookingView) {
   if (isConfirmed) await writeOffBalance(context, booking.id);
 }
 
+async function uncancelBooking(context: ServiceContext, booking: BookingView) {
+  const scope = await askSeriesScope(booking, 'Un-cancel');
+  if (scope !== null) await setBookingStatus(context, booking.id, 'booked', scope);
+}
+
 async function confirmDeletion(context: ServiceContext, booking: BookingView) {
-  const message = describeDeletionImpact(await getBookingDeletionImpact(context, booking.id));
-  if (
-    !(await showConfirmation({
-      title: 'Delete this gig?',
-      message,
-      confirmLabel: 'Delete gig',
-      isDestructive: true,
-    }))
-  )
-    return;
-  await deleteBooking(context, booking.id);
+  const scope = await askSeriesScope(booking, 'Delete');
+  if (scope === null) return;
+  const isSingle = scope === 'single';
+  const isConfirmed = await showConfirmation({
+    title: isSingle ? 'Delete this gig?' : 'Delete this and later gigs?',
+    message: describeDeletionImpact(await getBookingDeletionImpact(context, booking.id, scope)),
+    confirmLabel: isSingle ? 'Delete gig' : 'Delete gigs',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  await deleteBooking(context, booking.id, scope);
   goBack();
-  showToast({ message: 'Gig deleted' });
+  showToast({ message: isSingle ? 'Gig deleted' : 'Gigs deleted' });
 }
 
 export function BookingMenuButton({ booking }: BookingProps) {
@@ -83,7 +88,10 @@ export function BookingMenuButton({ booking }: BookingProps) {
         label: status === 'cancelled' ? 'Un-cancel' : 'Mark as not played',
         icon: 'rotate-ccw',
         color: 'booked',
-        onSelect: () => setBookingStatus(context, id, 'booked'),
+        onSelect: () =>
+          status === 'cancelled'
+            ? uncancelBooking(context, booking)
+            : setBookingStatus(context, id, 'booked'),
       },
       status === 'booked' && {
         label: 'Cancel gig',

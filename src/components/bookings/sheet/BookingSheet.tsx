@@ -47,7 +47,12 @@ export function BookingSheet({ booking }: BookingProps) {
               <SetlistTile booking={booking} />
               <InvoiceTile booking={booking} />
               <CalendarTile booking={booking} />
-              <ActionTile label="Tell band" icon="share" color="person" onPress={tellBand} />
+              <ActionTile
+                label={booking.type === 'solo' ? 'Share' : 'Tell band'}
+                icon="share"
+                color="person"
+                onPress={tellBand}
+              />
             </Row>
             <BookingSetlistCard booking={booking} />
             <PaymentSection booking={booking} />

@@ -30,19 +30,25 @@ export function CutRow({ booking: { status, isSplitEvenly }, cut }: CutRowProps)
     !isPaid && describeCutPayments(cut, status, formatter),
   ]);
 
+  function openPaymentForm() {
+    router.push({ pathname: '/money/cut-payment-form', params: { cutId: cut.id } });
+  }
+
   const [markPaid] = useAction((context) =>
     promptCutsPaid(context, [cut.id], {
       title: `${formatter.formatAmount(balanceCents)} to ${cut.personName}`,
-      onOtherAmount: () => router.push({ pathname: '/money/cut-payment-form', params: { cutId: cut.id } }),
+      onOtherAmount: openPaymentForm,
     }),
   );
+  const isOverpaid = balanceCents < 0;
+  const buttonLabel = isOverpaid ? 'Refund' : 'Mark paid';
   const payButton = (
     <Button
-      label="Mark paid"
-      accessibilityLabel={`Mark paid: ${cut.personName}`}
+      label={buttonLabel}
+      accessibilityLabel={`${buttonLabel}: ${cut.personName}`}
       variant="secondary"
       isCompact
-      onPress={markPaid}
+      onPress={isOverpaid ? openPaymentForm : markPaid}
     />
   );
 
@@ -51,7 +57,7 @@ export function CutRow({ booking: { status, isSplitEvenly }, cut }: CutRowProps)
       leading={<Avatar name={cut.personName} />}
       title={cut.personName}
       subtitle={subtitle}
-      trailing={balanceCents > 0 ? payButton : isPaid && <Badge label="Paid" icon="check" color="income" />}
+      trailing={balanceCents !== 0 ? payButton : isPaid && <Badge label="Paid" icon="check" color="income" />}
       onPress={() => openPerson(cut.personId)}
     />
   );

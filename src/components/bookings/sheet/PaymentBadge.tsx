@@ -10,15 +10,16 @@ export function PaymentBadge({ booking }: BookingProps) {
   const { formatAmount } = useFormatter();
   const nowMs = useNowMs();
   const today = useToday();
-  const { receivedCents, balanceCents } = booking.totals;
+  const { owedCents } = booking;
+  const { receivedCents } = booking.totals;
 
   if (isBalanceOverdue(booking, nowMs, today))
-    return <Badge label={`${formatAmount(balanceCents)} overdue`} icon="clock" color="expense" />;
+    return <Badge label={`${formatAmount(owedCents)} overdue`} icon="clock" color="expense" />;
   if (receivedCents === 0) return null;
-  if (balanceCents < 0) return <Badge label={`Overpaid ${formatAmount(-balanceCents)}`} color="date" />;
+  if (owedCents < 0) return <Badge label={`Overpaid ${formatAmount(-owedCents)}`} color="date" />;
   if (booking.status === 'cancelled')
     return <Badge label={`${formatAmount(receivedCents)} kept`} color="income" />;
-  if (balanceCents === 0) return <Badge label="Paid in full" icon="check" color="income" />;
+  if (owedCents === 0) return <Badge label="Paid in full" icon="check" color="income" />;
   return (
     <Badge
       label={`${formatAmount(receivedCents)} ${hasBookingStarted(booking, nowMs) ? 'received' : 'deposit in'}`}

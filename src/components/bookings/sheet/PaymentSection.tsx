@@ -20,7 +20,7 @@ export function PaymentSection({ booking }: BookingProps) {
   const cutPayments = booking.cuts.flatMap((cut) =>
     cut.payments.map((payment) => ({ ...payment, personName: cut.personName })),
   );
-  const hasBalance = booking.totals.balanceCents > 0;
+  const hasBalance = booking.owedCents > 0;
 
   function describePayment(payment: Payment): string {
     return joinParts([formatShortDate(payment.date, today), PAYMENT_METHOD_LABELS[payment.method]]);

@@ -81,7 +81,7 @@ export function InvoiceForm({ draft }: InvoiceFormProps) {
         name="note"
         label="Note"
         content="notes"
-        placeholder="Thanks for having us!"
+        placeholder="Thanks for the booking!"
       />
     </FormScreen>
   );

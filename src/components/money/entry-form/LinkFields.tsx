@@ -28,6 +28,8 @@ export function LinkFields({ form: { control, getValues, setValue } }: EntryFiel
     setValue('bookingId', id, { shouldDirty: true });
     const draft = await getEntryDraft(context, { kind, bookingId: id });
     for (const name of TRIP_FIELD_NAMES) if (getValues(name) === '') setValue(name, draft[name]);
+    // Tips and trips belong to the day of the gig. A payment or a purchase can fall on any day.
+    if ((kind === 'tip' || kind === 'mileage') && getValues('date') === today) setValue('date', draft.date);
   });
 
   async function chooseBand() {

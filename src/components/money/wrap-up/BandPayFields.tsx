@@ -21,10 +21,10 @@ export function BandPayFields({ form: { control }, view: { booking } }: WrapUpFi
   const openCuts = booking.cuts.filter((cut) => calculateCutBalanceCents(cut, booking.status) > 0);
 
   if (openCuts.length === 0) return null;
-  if (!hasCutPayments) return <LockedRow feature="cutPayments" title="Paid the band?" />;
+  if (!hasCutPayments) return <LockedRow feature="cutPayments" title="Paid the lineup?" />;
   return (
     <>
-      <FieldFrame label="Paid the band?">
+      <FieldFrame label="Paid the lineup?">
         <RowGroup>
           {openCuts.map((cut) => {
             const isPaid = field.value.includes(cut.id);
@@ -46,7 +46,7 @@ export function BandPayFields({ form: { control }, view: { booking } }: WrapUpFi
         <SelectField
           control={control}
           name="cutMethod"
-          label="Band paid by"
+          label="Lineup paid by"
           options={PAYMENT_METHOD_OPTIONS}
         />
       )}

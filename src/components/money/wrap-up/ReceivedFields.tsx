@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 
+import { getOwedExtrasCents } from '@/lib/invoices/invoice-state';
 import { useFormatter } from '@/state/settings';
 
 import { AmountField } from '../../forms/AmountField';
@@ -16,10 +17,12 @@ import type { WrapUpFieldsProps } from './wrap-up-props';
 const RECEIVED_LABELS = { full: 'In full', part: 'Part', none: 'Not yet' };
 
 export function ReceivedFields({ form: { control, setValue }, view }: WrapUpFieldsProps) {
-  const { balanceCents, receivedCents } = view.booking.totals;
+  const { owedCents, openInvoice } = view.booking;
+  const { receivedCents } = view.booking.totals;
+  const extrasCents = getOwedExtrasCents(openInvoice);
   const { field } = useController({ control, name: 'receivedPart' });
   const { formatAmount } = useFormatter();
-  if (balanceCents <= 0)
+  if (owedCents <= 0)
     return receivedCents > 0 && <Notice icon="check-circle" color="income" title="Already paid in full" />;
 
   function choosePart(part: keyof typeof RECEIVED_LABELS) {
@@ -27,10 +30,15 @@ export function ReceivedFields({ form: { control, setValue }, view }: WrapUpFiel
     if (part !== 'part') setValue('partCents', '');
   }
 
-  const label = `Did they pay the ${formatAmount(balanceCents)}${receivedCents > 0 ? ' balance' : ''}?`;
+  const label = `Did they pay the ${formatAmount(owedCents)}${receivedCents > 0 ? ' balance' : ''}?`;
   return (
     <>
-      <FieldFrame label={label}>
+      <FieldFrame
+        label={label}
+        hint={
+          extrasCents > 0 ? `That includes ${formatAmount(extrasCents)} of extras on the invoice.` : undefined
+        }
+      >
         <SegmentedControl
           label={label}
           options={listOptions(RECEIVED_LABELS)}

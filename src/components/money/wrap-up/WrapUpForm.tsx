@@ -2,7 +2,7 @@ import { getBookingName } from '@/lib/booking';
 import { wrapUpFormSchema, type WrapUpFormValues } from '@/lib/books/wrap-up';
 import { formatWeekdayDate } from '@/lib/date-format';
 import { wrapUpBooking, type WrapUpView } from '@/services/money/wrap-up';
-import { useToday } from '@/state/settings';
+import { useFormatter, useToday } from '@/state/settings';
 import { showToast } from '@/state/toast';
 
 import { BandPayFields } from './BandPayFields';
@@ -12,7 +12,8 @@ import { TipsAndMilesFields } from './TipsAndMilesFields';
 import { WrapUpTotals } from './WrapUpTotals';
 import { Column } from '../../Flex';
 import { FormScreen } from '../../forms/FormScreen';
-import { useRecordForm } from '../../forms/use-record-form';
+import { SAVE_CANCELLED, useRecordForm } from '../../forms/use-record-form';
+import { askAreExtrasRecorded } from '../../invoices/invoice-actions';
 import { goBack } from '../../screen/navigation';
 import { Text } from '../../Text';
 
@@ -23,10 +24,16 @@ interface WrapUpFormProps {
 
 export function WrapUpForm({ view, initialValues }: WrapUpFormProps) {
   const { booking } = view;
+  const formatter = useFormatter();
   const form = useRecordForm({
     schema: wrapUpFormSchema,
     defaultValues: initialValues,
-    saveRecord: (context, input) => wrapUpBooking(context, booking.id, input),
+    async saveRecord(context, input) {
+      const paidInvoice = input.receivedPart === 'full' ? booking.openInvoice : undefined;
+      const areExtrasRecorded = paidInvoice && (await askAreExtrasRecorded(context, paidInvoice, formatter));
+      if (areExtrasRecorded === null) return SAVE_CANCELLED;
+      return wrapUpBooking(context, booking.id, { ...input, areExtrasRecorded });
+    },
     onSaved() {
       goBack();
       showToast({ message: 'Gig wrapped up' });
