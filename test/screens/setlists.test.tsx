@@ -126,6 +126,17 @@ describe('setlists', () => {
     await expectText('2 songs');
   });
 
+  test('an unchecked line skips no other song after the text is edited', async () => {
+    await renderApp(await createTestContext(), '/setlists/paste');
+    await typeText('Your list', 'Sound guy is Jo\nMisty');
+    for (const name of ['Preview', /^Sound guy/, 'Edit text']) await tapControl(name);
+
+    await typeText('Your list', 'Misty\nShout');
+    for (const name of ['Preview', 'Songs only']) await tapControl(name);
+
+    await expectText('2 songs');
+  });
+
   test('the gig sheet compares an attached setlist with the slot', async () => {
     const context = await createTestContext();
     await addPastedSetlist(context, 'Jam 3:10:00', { name: 'Friday night' });

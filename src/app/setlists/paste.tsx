@@ -40,13 +40,12 @@ export default function PasteScreen() {
     onSaved: openResult,
   });
 
+  function returnToText() {
+    // A line's id is its index, which an edit of the text changes.
+    form.setValue('skippedLineIds', []);
+    setPreviewedList(null);
+  }
+
   if (!previewedList) return <PasteTextForm form={form} />;
-  return (
-    <PastePreview
-      form={form}
-      list={previewedList}
-      bookingId={bookingId}
-      onEditText={() => setPreviewedList(null)}
-    />
-  );
+  return <PastePreview form={form} list={previewedList} bookingId={bookingId} onEditText={returnToText} />;
 }
