@@ -1,8 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import type { ImportKind } from '@/lib/import/kinds';
-import type { Answers } from '@/lib/import/questions';
-import { previewText } from '@test/import-factories';
+import { previewRows, previewText, readValues } from '@test/import-factories';
 import { createTestContext, type TestContext } from '@test/test-context';
 
 // A preview writes nothing, so the tests share one install.
@@ -11,14 +9,6 @@ let context: TestContext;
 beforeAll(async () => {
   context = await createTestContext();
 });
-
-async function previewRows(kind: ImportKind, text: string, answers?: Answers) {
-  return (await previewText(context, kind, text, answers)).rows;
-}
-
-async function readValues(kind: ImportKind, text: string, answers?: Answers) {
-  return (await previewRows(kind, text, answers)).map((row) => row.values);
-}
 
 /** A file with one gig per cell, under the extra column `header`. */
 function buildGigsCsv(header: string, ...cells: string[]): string {
@@ -46,14 +36,17 @@ describe('dates', () => {
     ['2024/3/5', '2024-03-05'],
     ['45366', '2024-03-15'],
   ])('reads %s', async (cell, date) => {
-    expect(await previewRows('gigs', buildDatesCsv(cell))).toMatchObject([{ date }]);
+    expect(await previewRows(context, 'gigs', buildDatesCsv(cell))).toMatchObject([{ date }]);
   });
 
   test.each([
     ['18/04/2026', '2026-02-09'],
     ['4/18/2026', '2026-09-02'],
   ])('%s decides how 9/2/2026 in its column is read', async (otherCell, date) => {
-    expect(await previewRows('gigs', buildDatesCsv('9/2/2026', otherCell))).toMatchObject([{ date }, {}]);
+    expect(await previewRows(context, 'gigs', buildDatesCsv('9/2/2026', otherCell))).toMatchObject([
+      { date },
+      {},
+    ]);
   });
 
   test.each([[['9/2/2026']], [['9/2/2026', '18/4/2026', '4/18/2026']]])(
@@ -70,7 +63,9 @@ describe('dates', () => {
     ['monthFirst', '2026-09-02'],
     ['dayFirst', '2026-02-09'],
   ] as const)('the answer %s reads 9/2/2026 as %s', async (dateOrder, date) => {
-    expect(await previewRows('gigs', buildDatesCsv('9/2/2026'), { dateOrder })).toMatchObject([{ date }]);
+    expect(await previewRows(context, 'gigs', buildDatesCsv('9/2/2026'), { dateOrder })).toMatchObject([
+      { date },
+    ]);
   });
 
   test.each([
@@ -80,7 +75,7 @@ describe('dates', () => {
     ['11/15/2024 8:30 PM', '20:30'],
     ['2024-11-15 00:00:00', null],
   ])('takes the start time of %s as %s', async (cell, startTime) => {
-    expect(await readValues('gigs', buildDatesCsv(cell))).toMatchObject([
+    expect(await readValues(context, 'gigs', buildDatesCsv(cell))).toMatchObject([
       { booking: { startTime, endTime: null } },
     ]);
   });
@@ -100,13 +95,13 @@ describe('times', () => {
     ['8pm EST', '20:00', null],
     ['20h30', '20:30', null],
   ])('reads %s', async (cell, startTime, endTime) => {
-    expect(await readValues('gigs', buildGigsCsv('Time', cell))).toMatchObject([
+    expect(await readValues(context, 'gigs', buildGigsCsv('Time', cell))).toMatchObject([
       { booking: { startTime, endTime } },
     ]);
   });
 
   test('a 24-hour time elsewhere in the file keeps 9:30 in the morning', async () => {
-    expect(await previewRows('gigs', buildGigsCsv('Time', '9:30', '20:00'))).toMatchObject([
+    expect(await previewRows(context, 'gigs', buildGigsCsv('Time', '9:30', '20:00'))).toMatchObject([
       { startTime: '09:30' },
       {},
     ]);
@@ -126,12 +121,12 @@ describe('amounts', () => {
     ['110.69999999', 11_070],
   ])('reads %s', async (cell, amountCents) => {
     expect(
-      await previewRows('money', buildMoneyCsv('Amount', cell), { positiveAmounts: 'income' }),
+      await previewRows(context, 'money', buildMoneyCsv('Amount', cell), { positiveAmounts: 'income' }),
     ).toMatchObject([{ amountCents }]);
   });
 
   test('a decimal comma elsewhere in the file makes 1.250 thousands', async () => {
-    expect(await previewRows('gigs', buildGigsCsv('Pay', '1.250', '99,50'))).toMatchObject([
+    expect(await previewRows(context, 'gigs', buildGigsCsv('Pay', '1.250', '99,50'))).toMatchObject([
       { amountCents: 125_000 },
       {},
     ]);
@@ -156,19 +151,19 @@ describe('amounts', () => {
     ['Category;Amount', ['Gas;20', 'Strings;30', 'Gear;(5)']],
     ['Income;Expense', [';20', ';30', ';-5']],
   ])('reads %s with %j as two expenses and a refund', async (header, cells) => {
-    expect(await readValues('money', buildMoneyCsv(header, ...cells))).toMatchObject(
+    expect(await readValues(context, 'money', buildMoneyCsv(header, ...cells))).toMatchObject(
       [2_000, 3_000, -500].map((amountCents) => ({ entries: [{ kind: 'expense', amountCents }] })),
     );
   });
 
   test('a category does not reverse the signs of a bank statement', async () => {
-    expect(await previewRows('money', buildMoneyCsv('Category;Amount', 'Gas;-40', 'Gear;300'))).toMatchObject(
-      [{ amountCents: -4_000 }, { amountCents: 30_000 }],
-    );
+    expect(
+      await previewRows(context, 'money', buildMoneyCsv('Category;Amount', 'Gas;-40', 'Gear;300')),
+    ).toMatchObject([{ amountCents: -4_000 }, { amountCents: 30_000 }]);
   });
 
   test('converts a column of kilometers to miles', async () => {
-    expect(await previewRows('money', buildMoneyCsv('Distance (km)', '100'))).toMatchObject([
+    expect(await previewRows(context, 'money', buildMoneyCsv('Distance (km)', '100'))).toMatchObject([
       { distanceMiles: expect.closeTo(62.14) },
     ]);
   });
@@ -179,7 +174,7 @@ describe('amounts', () => {
     ['Commission', '0.15'],
     ['Commission', '$60'],
   ])('reads %s of %s on a $400 gig as 15 percent', async (header, cell) => {
-    expect(await readValues('gigs', buildGigsCsv(`Pay;${header}`, `400;${cell}`))).toMatchObject([
+    expect(await readValues(context, 'gigs', buildGigsCsv(`Pay;${header}`, `400;${cell}`))).toMatchObject([
       { booking: { commissionBasisPoints: 1_500 } },
     ]);
   });
@@ -195,7 +190,7 @@ test.each([
   ['Duration (ms)', '230120'],
   ['duration_ms', '229,800'],
 ])('reads a %s of %s as 230 seconds', async (header, cell) => {
-  expect(await readValues('songs', `Song;${header}\nMisty;${cell}`)).toMatchObject([
+  expect(await readValues(context, 'songs', `Song;${header}\nMisty;${cell}`)).toMatchObject([
     { durationSeconds: 230 },
   ]);
 });

@@ -1,9 +1,7 @@
 import { strToU8 } from 'fflate';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import type { ImportKind } from '@/lib/import/kinds';
-import type { Answers } from '@/lib/import/questions';
-import { buildImportSetup, previewText } from '@test/import-factories';
+import { buildImportSetup, previewRows, readValues } from '@test/import-factories';
 import { createTestContext, type TestContext } from '@test/test-context';
 
 import { pickImportFile } from './import-file';
@@ -15,20 +13,12 @@ beforeAll(async () => {
   context = await createTestContext();
 });
 
-async function previewRows(kind: ImportKind, text: string, answers?: Answers) {
-  return (await previewText(context, kind, text, answers)).rows;
-}
-
-async function readValues(kind: ImportKind, text: string, answers?: Answers) {
-  return (await previewRows(kind, text, answers)).map((row) => row.values);
-}
-
 describe('layout', () => {
   const CLEAN =
     'Date,Venue,Start,End,Pay\n2024-03-15,Café Olé,20:00,23:00,300\n2024-03-16,Harbor Hall,19:00,21:00,450\n';
 
   test('reads a clean file', async () => {
-    expect(await readValues('gigs', CLEAN)).toMatchObject([
+    expect(await readValues(context, 'gigs', CLEAN)).toMatchObject([
       {
         venueName: 'Café Olé',
         booking: { date: '2024-03-15', startTime: '20:00', endTime: '23:00', payCents: 30_000 },
@@ -59,17 +49,17 @@ describe('layout', () => {
       'Payment,TO,FROM,Where,Date\n300,23:00,20:00,Café Olé,2024-03-15\n450,21:00,19:00,Harbor Hall,2024-03-16',
     ],
   ])('reads a file with %s as the clean one', async (_, text) => {
-    expect(await readValues('gigs', text)).toEqual(await readValues('gigs', CLEAN));
+    expect(await readValues(context, 'gigs', text)).toEqual(await readValues(context, 'gigs', CLEAN));
   });
 
   test('reads "Song" as the title', async () => {
-    expect(await readValues('songs', 'ARTIST,Song\nOasis,Wonderwall')).toMatchObject([
+    expect(await readValues(context, 'songs', 'ARTIST,Song\nOasis,Wonderwall')).toMatchObject([
       { title: 'Wonderwall', artist: 'Oasis' },
     ]);
   });
 
   test('reads a list of one column, with a title above it and a comma in a name', async () => {
-    expect(await readValues('songs', 'My songs\n\nTitle\nMisty\nGoodnight, Irene')).toMatchObject([
+    expect(await readValues(context, 'songs', 'My songs\n\nTitle\nMisty\nGoodnight, Irene')).toMatchObject([
       { title: 'Misty' },
       { title: 'Goodnight, Irene' },
     ]);
@@ -86,7 +76,7 @@ describe('layout', () => {
 
   test('reads N/A as an empty cell', async () => {
     expect(
-      await readValues('gigs', 'Date,Venue,Start,Pay,Notes\n2024-03-15,Harbor Hall,N/A,n/a,N/A'),
+      await readValues(context, 'gigs', 'Date,Venue,Start,Pay,Notes\n2024-03-15,Harbor Hall,N/A,n/a,N/A'),
     ).toMatchObject([{ booking: { startTime: null, payCents: 0, notes: '' } }]);
   });
 
@@ -113,7 +103,7 @@ describe('layout', () => {
     ['Total,,750', 'This row is a total.'],
   ])('rejects row %# with its number and reason', async (line, reason) => {
     expect(
-      await previewRows('gigs', `My gigs\n\nDate,Venue,Pay\n${line}\n2024-03-16,Café Olé,300`),
+      await previewRows(context, 'gigs', `My gigs\n\nDate,Venue,Pay\n${line}\n2024-03-16,Café Olé,300`),
     ).toMatchObject([
       { rowNumber: 4, status: 'rejected', reason: expect.stringContaining(reason) },
       { rowNumber: 5, status: 'added' },

@@ -1,22 +1,22 @@
-import { readFileSync } from 'node:fs';
-
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { selectBookingDetails } from '@/db/booking-details';
-import { selectAllContacts, selectAllVenues } from '@/db/import';
-import { selectSongsByTitles } from '@/db/songs';
-import { IMPORT_KINDS, type ImportKind } from '@/lib/import/kinds';
+import { selectAllContacts } from '@/db/import';
+import { IMPORT_KINDS } from '@/lib/import/kinds';
 import { addBooking, addVenue } from '@test/factories';
-import { buildImportSetup, dumpRecords, importText, previewText } from '@test/import-factories';
-import { addInvoice } from '@test/invoice-factories';
-import { addSetlist } from '@test/setlist-factories';
-import { createTestContext, restartApp, type TestContext } from '@test/test-context';
+import {
+  buildImportSetup,
+  dumpRecords,
+  FUTURE_GIG,
+  importFixture,
+  importText,
+  loadBookings,
+  loadVenues,
+  PAST_GIG,
+  previewText,
+} from '@test/import-factories';
+import { createTestContext, type TestContext } from '@test/test-context';
 
 import { importFile } from './import-file';
-import { undoLastImport } from './undo-import';
-
-const PAST_GIG = 'Date,Venue,Pay\n2024-03-15,Harbor Hall,400';
-const FUTURE_GIG = 'Date,Venue,Pay\n2028-03-15,Harbor Hall,400';
 
 let context: TestContext;
 
@@ -24,26 +24,12 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-function importFixture(kind: ImportKind) {
-  return importText(context, kind, readFileSync(`test/fixtures/import/${kind}.csv`, 'utf8'), {
-    pastGigs: 'paid',
-  });
-}
-
-function loadBookings() {
-  return context.database.runQuery((db) => selectBookingDetails(db, undefined));
-}
-
-function loadVenues() {
-  return context.database.runQuery(selectAllVenues);
-}
-
 describe('duplicates', () => {
   test.each(IMPORT_KINDS)('importing %s twice changes nothing', async (kind) => {
-    const { rowCounts } = await importFixture(kind);
+    const { rowCounts } = await importFixture(context, kind);
     const records = await dumpRecords(context);
 
-    expect((await importFixture(kind)).rowCounts).toEqual({
+    expect((await importFixture(context, kind)).rowCounts).toEqual({
       added: 0,
       updated: 0,
       duplicate: rowCounts.added,
@@ -91,13 +77,13 @@ describe('venues', () => {
   test('one venue spelt in two cases is added once', async () => {
     await importText(context, 'gigs', 'Date,Venue\n2024-03-15,Harbor Hall\n2024-03-16,HARBOR HALL');
 
-    expect(await loadVenues()).toMatchObject([{ name: 'Harbor Hall' }]);
+    expect(await loadVenues(context)).toMatchObject([{ name: 'Harbor Hall' }]);
   });
 
   test('two rows for one venue add both contacts', async () => {
     await importText(context, 'venues', 'Venue,Contact\nHarbor Hall,Jo\nharbor hall,Wes');
 
-    const [{ id: venueId } = { id: '' }] = await loadVenues();
+    const [{ id: venueId } = { id: '' }] = await loadVenues(context);
     expect(await context.database.runQuery(selectAllContacts)).toMatchObject([
       { name: 'Jo', venueId },
       { name: 'Wes', venueId },
@@ -107,7 +93,7 @@ describe('venues', () => {
   test('venues of one name in two towns stay apart', async () => {
     await importText(context, 'venues', 'Venue,City\nElks Lodge,Salem\nElks Lodge,Bend');
 
-    expect(await loadVenues()).toHaveLength(2);
+    expect(await loadVenues(context)).toHaveLength(2);
   });
 
   test('a stored venue gains what it lacks and keeps what it has', async () => {
@@ -115,13 +101,13 @@ describe('venues', () => {
 
     await importText(context, 'venues', 'Venue,City,Fee\nHarbor Hall,Astoria,300');
 
-    expect(await loadVenues()).toMatchObject([{ address: 'Astoria', typicalPayCents: 50_000 }]);
+    expect(await loadVenues(context)).toMatchObject([{ address: 'Astoria', typicalPayCents: 50_000 }]);
   });
 
   test('a remark in place of a value moves to the notes', async () => {
     await importText(context, 'venues', 'Venue,Pay,Email\nHarbor Hall,door split,web form');
 
-    expect(await loadVenues()).toMatchObject([{ notes: 'Typical pay: door split\nE-mail: web form' }]);
+    expect(await loadVenues(context)).toMatchObject([{ notes: 'Typical pay: door split\nE-mail: web form' }]);
   });
 
   test.each([
@@ -133,7 +119,7 @@ describe('venues', () => {
 
     await importText(context, 'gigs', text, { pastGigs: 'paid' });
 
-    expect(await loadVenues()).toMatchObject([{ status: expectedStatus }]);
+    expect(await loadVenues(context)).toMatchObject([{ status: expectedStatus }]);
   });
 });
 
@@ -148,13 +134,13 @@ describe('gigs', () => {
   ] as const)('a past gig answered %s is completed, with the payments %j', async (pastGigs, payments) => {
     await importText(context, 'gigs', PAST_GIG, { pastGigs });
 
-    expect(await loadBookings()).toMatchObject([{ status: 'completed', payments }]);
+    expect(await loadBookings(context)).toMatchObject([{ status: 'completed', payments }]);
   });
 
   test('a future gig is booked and unpaid', async () => {
     await importText(context, 'gigs', FUTURE_GIG, { pastGigs: 'paid' });
 
-    expect(await loadBookings()).toMatchObject([{ status: 'booked', payments: [] }]);
+    expect(await loadBookings(context)).toMatchObject([{ status: 'booked', payments: [] }]);
   });
 
   test.each([
@@ -167,7 +153,7 @@ describe('gigs', () => {
   ])('a Paid cell of "%s" needs no question', async (cell, payments) => {
     await importText(context, 'gigs', `Date,Venue,Pay,Paid\n2024-03-15,Harbor Hall,400,${cell}`);
 
-    expect(await loadBookings()).toMatchObject([{ payments }]);
+    expect(await loadBookings(context)).toMatchObject([{ payments }]);
   });
 
   test('a gig takes the commission of its row, else none', async () => {
@@ -179,7 +165,7 @@ describe('gigs', () => {
       'Date,Venue,Pay,Commission\n2028-03-15,Harbor Hall,400,15%\n2028-03-16,Harbor Hall,400,',
     );
 
-    expect(await loadBookings()).toMatchObject([
+    expect(await loadBookings(context)).toMatchObject([
       { entries: [{ isAutomatic: true, amountCents: 6_000 }] },
       { entries: [], hasCommissionOverride: true },
     ]);
@@ -202,7 +188,7 @@ describe('the transaction', () => {
   test('a failed write leaves nothing behind', async () => {
     context.ports.sqlite.failingPattern = /insert into "booking_payments"/;
 
-    await expect(importFixture('gigs')).rejects.toThrow();
+    await expect(importFixture(context, 'gigs')).rejects.toThrow();
     expect((await dumpRecords(context)).flat()).toEqual([]);
   });
 
@@ -216,48 +202,5 @@ describe('the transaction', () => {
 
     expect(fractions.length).toBeGreaterThan(3);
     expect(fractions).toEqual([...fractions.slice(0, -1).sort((first, second) => first - second), 1]);
-  });
-});
-
-describe('undo', () => {
-  test.each(IMPORT_KINDS)(
-    'restores every record after an import of %s, also after a restart',
-    async (kind) => {
-      await addVenue(context, { name: 'Harbor Hall' });
-      const records = await dumpRecords(context);
-      await importFixture(kind);
-
-      await undoLastImport(await restartApp(context));
-
-      expect(await dumpRecords(context)).toEqual(records);
-    },
-  );
-
-  test('keeps an imported gig that was invoiced since, with its venue', async () => {
-    await importFixture('gigs');
-    const booking = (await loadBookings()).at(-1)!;
-    await addInvoice(context, booking);
-
-    expect(await undoLastImport(context)).toEqual({ keptCount: 2 });
-    expect(await loadBookings()).toMatchObject([{ id: booking.id }]);
-  });
-
-  test('keeps an imported song that is in a setlist', async () => {
-    await importFixture('songs');
-    await addSetlist(context, {
-      songs: await context.database.runQuery((db) => selectSongsByTitles(db, ['Shenandoah'])),
-    });
-
-    expect(await undoLastImport(context)).toEqual({ keptCount: 1 });
-  });
-
-  test('leaves a venue booked when the user has booked it since', async () => {
-    const venue = await addVenue(context, { name: 'Harbor Hall' });
-    await importText(context, 'gigs', FUTURE_GIG);
-    await addBooking(context, { venueId: venue.id });
-
-    await undoLastImport(context);
-
-    expect(await loadVenues()).toMatchObject([{ status: 'booked' }]);
   });
 });

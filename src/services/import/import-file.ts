@@ -46,7 +46,7 @@ export async function pickImportFile(
     assertFileSize(file.sizeBytes);
     return await createImportSetup(kind, file.name, await file.readBytes());
   } finally {
-    await file.deleteCopy();
+    await file.deleteCopy().catch(console.warn);
   }
 }
 

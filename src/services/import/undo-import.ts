@@ -7,6 +7,7 @@ import {
   deleteImportedRows,
   deleteLastImport,
   selectImportSummary,
+  selectPersonNames,
   selectUndoLog,
 } from '@/db/import';
 import { selectVenuesByIds } from '@/db/search-records';
@@ -20,6 +21,7 @@ import { applyVenueInput, type Venue } from '@/lib/venue';
 import { markVenueBooked } from '../bookings/venue-status';
 import type { ServiceContext } from '../context';
 import { writeBookingChanges } from './write-changes';
+import { writeTaxId } from '../tax-id-store';
 
 export function getLastImport({ database }: ServiceContext) {
   return database.runQuery(selectImportSummary);
@@ -50,13 +52,20 @@ async function revertVenueEdits(db: Db, edits: Edit<Venue>[], nowMs: number) {
 }
 
 /** Undoes the latest import. `keptCount` counts its records that stay because the user has built on them. */
-export function undoLastImport({ database, ports }: ServiceContext): Promise<{ keptCount: number }> {
-  return database.runTransaction(async (db) => {
+export async function undoLastImport(context: ServiceContext): Promise<{ keptCount: number }> {
+  const { database, ports } = context;
+  const { keptCount, deletedPersonIds } = await database.runTransaction(async (db) => {
     const { addedIds, bookingEdits, venueEdits } = requireRecord(await selectUndoLog(db), 'import');
     await processInSlices(bookingEdits, (edits) => revertBookingEdits(db, edits));
     await deleteImportedRows(db, addedIds);
     await processInSlices(venueEdits, (edits) => revertVenueEdits(db, edits, ports.device.getNowMs()));
     await deleteLastImport(db);
-    return { keptCount: await countImportedRows(db, addedIds) };
+    const remainingPersonIds = new Set((await selectPersonNames(db)).map((person) => person.id));
+    return {
+      keptCount: await countImportedRows(db, addedIds),
+      deletedPersonIds: addedIds.people.filter((id) => !remainingPersonIds.has(id)),
+    };
   });
+  for (const personId of deletedPersonIds) await writeTaxId(context, personId, null);
+  return { keptCount };
 }
