@@ -49,18 +49,18 @@ export interface ImportPreview {
   addedCounts: RecordCounts;
 }
 
+function formatGroupedCount(count: number, [singular, plural]: readonly [string, string]): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
 /** "1,200 gigs, 3 venues and 1 contact". */
 export function formatRecordCounts(counts: RecordCounts): string {
   const types = (Object.keys(RECORD_LABELS) as (keyof RecordCounts)[]).filter((type) => counts[type] > 0);
-  return formatList(
-    types.map(
-      (type) => `${counts[type].toLocaleString('en-US')} ${RECORD_LABELS[type][counts[type] === 1 ? 0 : 1]}`,
-    ),
-  );
+  return formatList(types.map((type) => formatGroupedCount(counts[type], RECORD_LABELS[type])));
 }
 
 export function formatRowCount(rowCount: number): string {
-  return `${rowCount.toLocaleString('en-US')} ${rowCount === 1 ? 'row' : 'rows'}`;
+  return formatGroupedCount(rowCount, ['row', 'rows']);
 }
 
 export function countRowsByStatus(rows: PreviewRow[]): Record<RowStatus, number> {

@@ -1,7 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 import { calculateDistanceMeters, type Coordinates, getCoordinates } from '../coordinates';
+import { isTimeZoneSupported } from '../time-zone';
 import { type PinPrecision, UNKNOWN_LOCATION, type VenueLocation } from '../venue';
 
 /** A pin that moves less keeps its time zone: near a boundary, the server's zone is the more accurate. */
@@ -13,9 +13,8 @@ export interface GeocodeMatch extends Coordinates {
   timeZone: string;
 }
 
-/** Returns null for a zone that is newer than the phone's time zone database. */
 function getSupportedTimeZone(timeZone: string): string | null {
-  return Number.isNaN(getTimezoneOffset(timeZone)) ? null : timeZone;
+  return isTimeZoneSupported(timeZone) ? timeZone : null;
 }
 
 /** `match` is null for an address that the geocoder does not know. */

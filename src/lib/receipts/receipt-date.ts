@@ -2,7 +2,7 @@ import { isExists } from 'date-fns/isExists';
 
 import { type CalendarDate, toCalendarDate } from '../calendar-date';
 import type { DateOrder } from './date-order';
-import { findMaxBy } from './statistics';
+import { findMaxBy } from '../statistics';
 
 const MONTH_PATTERNS = [
   'JAN(?:UARY)?',

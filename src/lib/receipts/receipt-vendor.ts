@@ -1,5 +1,5 @@
 import { parseRowDate } from './receipt-date';
-import { findMaxBy, getMedian } from './statistics';
+import { findMaxBy, getMedian } from '../statistics';
 import type { TextRow } from './text-rows';
 
 const HEADER_ROW_COUNT = 7;

@@ -1,5 +1,5 @@
 import { sumBy } from '../collections';
-import { findMaxBy, listOffsets } from './statistics';
+import { findMaxBy, listOffsets } from '../statistics';
 import type { TextLine } from './text-line';
 
 /** The lines that were printed side by side, joined from left to right with two spaces. */

@@ -1,5 +1,4 @@
-import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
-
+import { isTimeZoneSupported } from '../../time-zone';
 import type { FieldId } from '../fields';
 import type { RowReader } from '../row-reader';
 import { splitDateTime } from '../values/dates';
@@ -41,7 +40,7 @@ const validTimeZones = new Set<string>();
 
 function parseTimeZone(text: string): string | null {
   if (validTimeZones.has(text)) return text;
-  if (!/^[a-z]+\/|^UTC$/i.test(text) || Number.isNaN(getTimezoneOffset(text, 0))) return null;
+  if (!/^[a-z]+\/|^UTC$/i.test(text) || !isTimeZoneSupported(text)) return null;
   validTimeZones.add(text);
   return text;
 }

@@ -1,4 +1,5 @@
 import { formatDuration, parseDurationSeconds } from '../../songs/duration';
+import { getMedian } from '../../statistics';
 
 const PLAIN_NUMBER = /^\d+([.,]\d+)?$/;
 const GROUPED_DIGITS = /^\d{1,3}([.,\s'’]\d{3})+$/;
@@ -20,10 +21,7 @@ export function detectDurationUnit(header: string, values: string[]): DurationUn
   if (/ms\)?$|milli/i.test(header)) return 'milliseconds';
   if (/min/i.test(header)) return 'minutes';
   if (/sec|\(s\)/i.test(header)) return 'seconds';
-  const numbers = values
-    .flatMap((value) => parsePlainNumber(value) ?? [])
-    .sort((first, second) => first - second);
-  const median = numbers[Math.floor(numbers.length / 2)] ?? 0;
+  const median = getMedian(values.flatMap((value) => parsePlainNumber(value) ?? []));
   if (median >= 10_000) return 'milliseconds';
   return median > 60 ? 'seconds' : 'minutes';
 }

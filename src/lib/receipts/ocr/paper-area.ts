@@ -1,5 +1,5 @@
-import { getQuantile } from '../statistics';
 import type { GrayImage } from './gray-image';
+import { getQuantile } from '../../statistics';
 
 const BLOCK_SIZE = 8;
 /** A block that reaches this fraction of the brightest area is paper. */

@@ -1,5 +1,5 @@
-import { findMaxBy, listOffsets } from '../statistics';
 import type { GrayImage } from './gray-image';
+import { findMaxBy, listOffsets } from '../../statistics';
 
 const DEGREE = Math.PI / 180;
 const COARSE_ANGLES = listOffsets(20 * DEGREE, DEGREE);

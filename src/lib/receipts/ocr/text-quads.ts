@@ -1,4 +1,4 @@
-import { getMedian } from '../statistics';
+import { getMedian } from '../../statistics';
 import type { TextLine } from '../text-line';
 
 /** x and y, in pixels from the image's top left corner. */
