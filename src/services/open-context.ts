@@ -7,7 +7,7 @@ import type { ServiceContext } from './context';
 import { loadSettings } from './settings';
 
 /** Opens and migrates the database, and loads the settings and the tier. A failure changes no record. */
-export async function openServiceContext(ports: Ports): Promise<ServiceContext> {
+async function openServiceContext(ports: Ports): Promise<ServiceContext> {
   const connection = await ports.sqlite.openAppDatabase();
   try {
     const database = await openDatabase(connection);

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { ServiceContext } from '@/services/context';
 
 /** Also the window in which Undo is available. */
-export const TOAST_DURATION_MS = 5_000;
+const TOAST_DURATION_MS = 5_000;
 
 export interface Toast {
   message: string;

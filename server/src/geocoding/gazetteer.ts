@@ -3,7 +3,7 @@ import {
   type Locality,
   readAreaNames,
   readTowns,
-  readZipCentres,
+  readZipCenters,
   type Town,
 } from './gazetteer-data';
 import { normalizeWords } from './normalize';
@@ -68,7 +68,7 @@ function indexTowns(zipCenters: Locality[]): Map<string, Town[]> {
 }
 
 function buildGazetteer(): Gazetteer {
-  const zipCenters = readZipCentres();
+  const zipCenters = readZipCenters();
   const areaCodesByName = new Map<string, string[]>();
   for (const area of readAreaNames()) {
     const name = normalizeWords(area.name).join(' ');

@@ -3,7 +3,7 @@ import KDBush from 'kdbush';
 
 import { calculateDistanceKm, type Coordinate } from '../coordinates';
 import { findZipCenter, isInArea } from '../geocoding/gazetteer';
-import { type Locality, readTowns, readZipCentres } from '../geocoding/gazetteer-data';
+import { type Locality, readTowns, readZipCenters } from '../geocoding/gazetteer-data';
 
 /** A tagged postcode whose ZIP center is further away is a mistake, or belongs to another country. */
 const MAX_ZIP_DISTANCE_KM = 80;
@@ -11,7 +11,7 @@ const MAX_ZIP_DISTANCE_KM = 80;
 /** Finds a point's ZIP code in the United States, and its nearest town elsewhere. */
 export class LocalityIndex {
   private readonly localities: Locality[] = [
-    ...readZipCentres(),
+    ...readZipCenters(),
     ...readTowns().filter((town) => !isInArea(town.regionCode, ['US'])),
   ];
   private readonly spatialIndex = new KDBush(this.localities.length);
