@@ -176,12 +176,15 @@ describe('stage mode', () => {
 
     await expectText('This setlist is gone');
   });
+});
 
-  if (Platform.OS === 'android') {
-    test('closes on the second Back, not the first', async () => {
+if (Platform.OS === 'android') {
+  describe('Android Back', () => {
+    const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    test('closes stage mode on the second press, not the first', async () => {
       await renderWithSetlist(({ id }) => `/setlists/stage?setlistId=${id}`);
       await expectText('Misty');
-      const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
       await pressBack();
       expect(screen).toHavePathname('/setlists/stage');
@@ -189,5 +192,16 @@ describe('stage mode', () => {
       await pressBack();
       expect(screen).toHavePathname('/');
     });
-  }
-});
+
+    test('closes a sheet, and leaves the selection beneath it', async () => {
+      await renderWithSetlist();
+      for (const name of ['More', 'Select songs', 'Misty', 'Move to section']) await tapControl(name);
+      await expectText('Move to which section?');
+
+      await pressBack();
+
+      expect(screen.queryByText('Move to which section?')).toBeNull();
+      await expectText('1 selected');
+    });
+  });
+}
