@@ -12,18 +12,13 @@ const receivedCents = sql`(select coalesce(sum(${bookingPayments.amountCents}), 
 const cutBalanceCents = sql<number>`${cuts.amountCents} - (select coalesce(sum(${cutPayments.amountCents}), 0) from ${cutPayments} where ${cutPayments.cutId} = ${cuts.id})`;
 
 /** The SQL form of `hasBookingStarted`. */
-function matchStarted(nowMs: number): BookingCondition {
+export function matchStarted(nowMs: number): BookingCondition {
   return and(matchNotCancelled(), or(eq(bookings.status, 'completed'), lte(bookings.startsAtMs, nowMs)));
 }
 
-/** Bookings that have started and have an open balance. */
-export function matchOwedToUser(nowMs: number): BookingCondition {
-  return and(matchStarted(nowMs), gt(bookings.payCents, receivedCents));
-}
-
-/** Those of `matchOwedToUser`, and the bookings `invoicedIds`. */
+/** Bookings that have started and have an open balance, and the bookings `invoicedIds`. */
 export function matchReceivable(nowMs: number, invoicedIds: string[]): BookingCondition {
-  return or(matchOwedToUser(nowMs), matchBookingIds(invoicedIds));
+  return or(and(matchStarted(nowMs), gt(bookings.payCents, receivedCents)), matchBookingIds(invoicedIds));
 }
 
 /** Bookings that have started and have an unpaid cut. */

@@ -25,7 +25,7 @@ const cutJson = buildJsonObject({
   payments: buildJsonArray(
     buildJsonObject(getTableColumns(cutPayments)),
     sql`from ${cutPayments} where ${cutPayments.cutId} = ${cuts.id}`,
-    cutPayments.date,
+    sql`${cutPayments.date}, ${cutPayments}.rowid`,
   ),
 });
 
@@ -40,7 +40,7 @@ const detailSelection = defineJsonSelection(
     payments: buildJsonArray(
       buildJsonObject(getTableColumns(bookingPayments)),
       sql`from ${bookingPayments} where ${bookingPayments.bookingId} = ${bookings.id}`,
-      bookingPayments.date,
+      sql`${bookingPayments.date}, ${bookingPayments}.rowid`,
     ),
     entries: buildJsonArray(
       buildJsonObject(moneyEntryColumns),

@@ -32,9 +32,9 @@ export function buildJsonObject<Fields extends Record<string, JsonField>>(
 export function buildJsonArray<Element>(
   element: SQL<Element>,
   source: SQL,
-  orderColumn: SQLiteColumn,
+  order: SQLiteColumn | SQL,
 ): SQL<Element[]> {
-  return sql`json((select json_group_array(${element} order by ${orderColumn}) ${source}))`;
+  return sql`json((select json_group_array(${element} order by ${order}) ${source}))`;
 }
 
 /** Renders `json` once, as a selection for `db.select` whose rows go to `readRecords`. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calculateUserShareBasisPoints, describeShareOverflow } from './cuts';
 import { createNameField, percentOrZeroField } from './fields';
-import { formatPercent, formatPercentInput } from './money';
+import { formatPercent, formatPercentInput, parsePercentBasisPoints } from './money';
 
 export interface BandMember {
   personId: string;
@@ -25,18 +25,32 @@ export const bandMemberSchema = z.object({
   shareBasisPoints: percentOrZeroField,
 });
 
+/** An even split hides the percents, so invalid text in one must not fail the validation. */
+export function clearInvalidPercents<Row extends { shareBasisPoints: string }>(rows: Row[]): Row[] {
+  return rows.map((row) =>
+    parsePercentBasisPoints(row.shareBasisPoints) === null ? { ...row, shareBasisPoints: '' } : row,
+  );
+}
+
+const bandFieldsSchema = z.object({
+  name: createNameField('Give the band a name.'),
+  isSplitEvenly: z.boolean(),
+  members: z.array(bandMemberSchema).min(1, 'Add at least one other member.'),
+});
+
+export type BandFormValues = z.input<typeof bandFieldsSchema>;
+
 export const bandFormSchema = z
-  .object({
-    name: createNameField('Give the band a name.'),
-    isSplitEvenly: z.boolean(),
-    members: z.array(bandMemberSchema).min(1, 'Add at least one other member.'),
-  })
+  .custom<BandFormValues>()
+  .transform((values) =>
+    values.isSplitEvenly ? { ...values, members: clearInvalidPercents(values.members) } : values,
+  )
+  .pipe(bandFieldsSchema)
   .superRefine((band, context) => {
     const message = band.isSplitEvenly ? null : describeShareOverflow(band.members);
     if (message) context.addIssue({ code: 'custom', path: ['members'], message });
   });
 
-export type BandFormValues = z.input<typeof bandFormSchema>;
 export type BandInput = z.output<typeof bandFormSchema>;
 
 export function getBandFormValues(band: Partial<Band>): BandFormValues {

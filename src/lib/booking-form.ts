@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Band } from './band';
+import { type Band, clearInvalidPercents } from './band';
 import { BOOKING_REMINDER_KINDS, BOOKING_TYPES, type BookingDetail, CALENDAR_FIELDS } from './booking';
 import { type BookingInput, DEFAULT_BOOKING_INPUT, getBookingInput, getCutTerms } from './booking-input';
 import { getMinutesOfDay } from './booking-times';
@@ -34,29 +34,37 @@ function isArrivalLate(arrivalTime: WallTime | null, startTime: WallTime | null)
   return delayMinutes > 0 && delayMinutes < 12 * 60;
 }
 
+const bookingFieldsSchema = z.object({
+  venueId: z.string().min(1, 'Choose a venue.'),
+  title: optionalNameField,
+  clientName: optionalNameField,
+  notes: notesField,
+  date: dateField,
+  arrivalTime: optionalTimeField,
+  startTime: optionalTimeField,
+  endTime: optionalTimeField,
+  repeatFrequency: z.enum(REPEAT_FREQUENCIES),
+  repeatCount: z.string(),
+  payCents: amountOrZeroField,
+  commissionOverrideBasisPoints: optionalPercentField,
+  type: z.enum(BOOKING_TYPES),
+  bandId: z.string().nullable(),
+  isSplitEvenly: z.boolean(),
+  lineup: z.array(lineupRowSchema),
+  outdoorOverride: z.boolean().nullable(),
+  reminderKinds: z.array(z.enum(BOOKING_REMINDER_KINDS)),
+  calendarId: z.string().nullable(),
+  calendarFields: z.array(z.enum(CALENDAR_FIELDS)),
+});
+
+export type BookingFormValues = z.input<typeof bookingFieldsSchema>;
+
 export const bookingFormSchema = z
-  .object({
-    venueId: z.string().min(1, 'Choose a venue.'),
-    title: optionalNameField,
-    clientName: optionalNameField,
-    notes: notesField,
-    date: dateField,
-    arrivalTime: optionalTimeField,
-    startTime: optionalTimeField,
-    endTime: optionalTimeField,
-    repeatFrequency: z.enum(REPEAT_FREQUENCIES),
-    repeatCount: z.string(),
-    payCents: amountOrZeroField,
-    commissionOverrideBasisPoints: optionalPercentField,
-    type: z.enum(BOOKING_TYPES),
-    bandId: z.string().nullable(),
-    isSplitEvenly: z.boolean(),
-    lineup: z.array(lineupRowSchema),
-    outdoorOverride: z.boolean().nullable(),
-    reminderKinds: z.array(z.enum(BOOKING_REMINDER_KINDS)),
-    calendarId: z.string().nullable(),
-    calendarFields: z.array(z.enum(CALENDAR_FIELDS)),
-  })
+  .custom<BookingFormValues>()
+  .transform((values) =>
+    values.isSplitEvenly ? { ...values, lineup: clearInvalidPercents(values.lineup) } : values,
+  )
+  .pipe(bookingFieldsSchema)
   .transform(({ repeatFrequency, repeatCount, lineup, ...fields }, context) => {
     function addError(fieldName: string, message: string) {
       context.addIssue({ code: 'custom', path: [fieldName], message });
@@ -73,7 +81,6 @@ export const bookingFormSchema = z
     return repeat ? { input, repeat } : z.NEVER;
   });
 
-export type BookingFormValues = z.input<typeof bookingFormSchema>;
 export type BookingFormOutput = z.output<typeof bookingFormSchema>;
 
 export const PREFILLED_FIELD_NAMES = ['arrivalTime', 'startTime', 'endTime', 'payCents'] as const;

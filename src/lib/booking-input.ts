@@ -103,6 +103,20 @@ export function buildBooking(input: BookingInput, attributes: BookingAttributes)
   };
 }
 
+function isEqual(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** A change of people replaces the `later` lineup. A change of terms reaches only that person's cut. */
+function applyLineupEdit(later: CutTerms[], before: CutTerms[], after: CutTerms[]): CutTerms[] {
+  const [personIdsBefore, personIdsAfter] = [before, after].map((lineup) =>
+    lineup.map((terms) => terms.personId),
+  );
+  if (!isEqual(personIdsBefore, personIdsAfter)) return after;
+  const changedTerms = after.filter((terms, index) => !isEqual(terms, before[index]));
+  return later.map((own) => changedTerms.find((terms) => terms.personId === own.personId) ?? own);
+}
+
 /**
  * Applies the edit from `before` to `after` to a later booking of the same series. Fields that the
  * edit left alone keep their own values, and a moved date moves by the same number of days.
@@ -113,11 +127,22 @@ export function applySeriesEdit(
   after: BookingInput,
 ): BookingInput {
   const changedFields = Object.entries(after).filter(
-    ([key, value]) => JSON.stringify(value) !== JSON.stringify(before[key as keyof BookingInput]),
+    ([key, value]) => !isEqual(value, before[key as keyof BookingInput]),
   );
   return {
     ...later,
     ...Object.fromEntries(changedFields),
     date: shiftDate(later.date, countDaysBetween(before.date, after.date)),
+    lineup: applyLineupEdit(later.lineup, before.lineup, after.lineup),
+  };
+}
+
+/** Removes the cuts that outlast a change of band or to solo only because `booking` has payments on them. */
+export function omitSurvivingCuts(input: BookingInput, booking: BookingDetail): BookingInput {
+  if (input.type !== 'solo' && input.bandId === booking.bandId) return input;
+  const paidPersonIds = booking.cuts.filter((cut) => cut.payments.length > 0).map((cut) => cut.personId);
+  return {
+    ...input,
+    lineup: input.lineup.filter((terms) => !(terms.isManual && paidPersonIds.includes(terms.personId))),
   };
 }

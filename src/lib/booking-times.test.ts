@@ -33,6 +33,10 @@ describe('calculateInstants', () => {
     );
   });
 
+  test('runs past midnight for a start of 23:30 without an end', () => {
+    expect(buildScheduledBooking({ startTime: '23:30' }).endsAtMs).toBe(Date.parse('2027-06-12T01:30-05:00'));
+  });
+
   test('spans the whole day when there are no times', () => {
     expect(buildScheduledBooking({})).toMatchObject({
       startsAtMs: Date.parse('2027-06-11T00:00-05:00'),

@@ -1,6 +1,9 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
-import { type CalendarDate, MINUTE_MS, shiftDate, type WallTime } from './calendar-date';
+import { type CalendarDate, HOUR_MS, MINUTE_MS, shiftDate, type WallTime } from './calendar-date';
+
+/** The assumed length of a booking without an end time. */
+export const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 
 /** Wall-clock times at the venue. */
 export interface BookingTimes {
@@ -16,7 +19,7 @@ export interface BookingInstants {
   arrivesAtMs: number | null;
   /** Without a start time: the arrival, else the start of the day. */
   startsAtMs: number;
-  /** Without an end time: the end of the day. */
+  /** Without an end time: the end of the day, and at least `DEFAULT_DURATION_MS` after the start. */
   endsAtMs: number;
 }
 
@@ -31,10 +34,12 @@ export function calculateInstants(times: BookingTimes): BookingInstants {
   const endTime = times.endTime ?? '00:00';
   const arrivalDate = arrivalTime && arrivalTime > startTime ? shiftDate(date, -1) : date;
   const endDate = endTime <= startTime ? shiftDate(date, 1) : date;
+  const startsAtMs = getInstantMs(date, startTime, timeZone);
+  const endsAtMs = getInstantMs(endDate, endTime, timeZone);
   return {
     arrivesAtMs: arrivalTime ? getInstantMs(arrivalDate, arrivalTime, timeZone) : null,
-    startsAtMs: getInstantMs(date, startTime, timeZone),
-    endsAtMs: getInstantMs(endDate, endTime, timeZone),
+    startsAtMs,
+    endsAtMs: times.endTime ? endsAtMs : Math.max(endsAtMs, startsAtMs + DEFAULT_DURATION_MS),
   };
 }
 

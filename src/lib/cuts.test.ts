@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { buildCutTerms } from '@test/factories';
 
+import { bandFormSchema } from './band';
 import { describeShareOverflow, recalculateCuts } from './cuts';
 
 describe('recalculateCuts', () => {
@@ -43,4 +44,10 @@ describe('describeShareOverflow', () => {
       '100.01%',
     );
   });
+});
+
+test('an even split ignores invalid text in a hidden percent field', () => {
+  const members = [{ personId: 'dana', personName: 'Dana', shareBasisPoints: '200' }];
+
+  expect(bandFormSchema.safeParse({ name: 'Night Owls', isSplitEvenly: true, members }).success).toBe(true);
 });

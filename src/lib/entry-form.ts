@@ -90,7 +90,7 @@ export function getEntryFormValues(entry: MoneyEntry, unit: DistanceUnit): Entry
 
 type EntryShare = Pick<MoneyEntry, 'shareNumerator' | 'shareDenominator'>;
 
-export function getBandShare(band: Band | null): EntryShare {
+function getBandShare(band: Band | null): EntryShare {
   if (!band) return { shareNumerator: 1, shareDenominator: 1 };
   return band.isSplitEvenly
     ? { shareNumerator: 1, shareDenominator: band.members.length + 1 }

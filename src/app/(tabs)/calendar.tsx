@@ -7,12 +7,15 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { TabHeader } from '@/components/screen/TabHeader';
-import { getMonth } from '@/lib/calendar-date';
+import { type CalendarDate, getMonth } from '@/lib/calendar-date';
 import { useMonthBookings } from '@/state/bookings';
 import { useToday } from '@/state/settings';
 
 export default function CalendarScreen() {
-  const [selectedDate, setSelectedDate] = useState(useToday());
+  const today = useToday();
+  // The tab stays mounted overnight, so it follows `today` until a day is chosen.
+  const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
+  const selectedDate = chosenDate ?? today;
   const query = useMonthBookings(getMonth(selectedDate));
 
   function openBookingForm() {
@@ -31,7 +34,7 @@ export default function CalendarScreen() {
       }
     >
       <ScrollBody>
-        <MonthCard selectedDate={selectedDate} bookings={query.data ?? []} onSelectDate={setSelectedDate} />
+        <MonthCard selectedDate={selectedDate} bookings={query.data ?? []} onSelectDate={setChosenDate} />
         <QueryContent query={query}>
           {(bookings) => (
             <DayBookings

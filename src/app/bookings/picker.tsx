@@ -8,12 +8,13 @@ import { getBookingName } from '@/lib/booking';
 import { formatShortDate } from '@/lib/date-format';
 import { joinParts } from '@/lib/text';
 import { bookingResults, useBookingChoices } from '@/state/bookings';
-import { useToday } from '@/state/settings';
+import { useFormatter, useToday } from '@/state/settings';
 
 export default function BookingPickerScreen() {
   const { resultKey } = useLocalSearchParams<{ resultKey: string }>();
   const [searchText, setSearchText] = useState('');
   const today = useToday();
+  const { formatTime } = useFormatter();
   return (
     <PickerScreen
       title="Choose a gig"
@@ -26,6 +27,7 @@ export default function BookingPickerScreen() {
           title={getBookingName(booking)}
           subtitle={joinParts([
             formatShortDate(booking.date, today),
+            booking.startTime && formatTime(booking.startTime),
             booking.bandName,
             booking.status === 'cancelled' && 'Cancelled',
           ])}

@@ -8,6 +8,7 @@ import { RowGroup } from '../RowGroup';
 import { SectionHeader } from '../SectionHeader';
 import { Text } from '../Text';
 import { AttentionSection } from './AttentionSection';
+import { QuickActionTiles } from '../quick-actions/QuickActionTiles';
 
 /** Home before the first venue exists. */
 export function Welcome() {
@@ -53,6 +54,7 @@ export function Welcome() {
           onPress={() => router.push('/backup/restore')}
         />
       </RowGroup>
+      <QuickActionTiles />
     </>
   );
 }

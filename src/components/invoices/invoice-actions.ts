@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 
+import type { CalendarDate } from '@/lib/calendar-date';
 import type { Formatter } from '@/lib/formatter';
 import { getOwedExtrasCents, type InvoiceView } from '@/lib/invoices/invoice-state';
 import { assertFeature } from '@/services/access';
-import { getBookingView } from '@/services/bookings/booking-view';
+import { type BookingView, getBookingView } from '@/services/bookings/booking-view';
 import type { ServiceContext } from '@/services/context';
 import {
   markInvoicePaid,
@@ -15,7 +16,7 @@ import { shareInvoice } from '@/services/invoices/share-invoice';
 import { openSenderForm } from '@/state/invoices';
 import { showToast } from '@/state/toast';
 
-import { askPaymentDetails } from '../money/mark-paid';
+import { askPaymentDetails, type PaymentQuestion, promptBookingPaid } from '../money/mark-paid';
 import { showConfirmation, showMenu } from '../overlays/prompts';
 
 /** An invoice cannot be sent without the performer's name. */
@@ -63,11 +64,17 @@ export async function askAreExtrasRecorded(
   });
 }
 
-export async function promptInvoicePaid(context: ServiceContext, invoice: InvoiceView, formatter: Formatter) {
+export async function promptInvoicePaid(
+  context: ServiceContext,
+  invoice: InvoiceView,
+  formatter: Formatter,
+  suggestedDate?: CalendarDate,
+) {
   assertFeature(context, 'invoices');
   const { id, bookingId } = invoice;
   const details = await askPaymentDetails(context, {
     title: `${formatter.formatAmount(invoice.openCents)} from ${invoice.billToName}`,
+    date: suggestedDate,
     onOtherAmount: () => router.push({ pathname: '/money/payment-form', params: { bookingId } }),
   });
   if (!details) return;
@@ -75,4 +82,16 @@ export async function promptInvoicePaid(context: ServiceContext, invoice: Invoic
   if (areExtrasRecorded === null) return;
   await markInvoicePaid(context, id, { ...details, areExtrasRecorded });
   showToast({ message: 'Marked paid', undoChange: () => markInvoiceUnpaid(context, id) });
+}
+
+/** Records what is owed for a booking: through its invoice when extra lines are open, else as its balance. */
+export function promptOwedPaid(
+  context: ServiceContext,
+  { id, openInvoice }: Pick<BookingView, 'id' | 'openInvoice'>,
+  formatter: Formatter,
+  question: PaymentQuestion,
+) {
+  return openInvoice && getOwedExtrasCents(openInvoice) > 0
+    ? promptInvoicePaid(context, openInvoice, formatter, question.date)
+    : promptBookingPaid(context, id, question);
 }

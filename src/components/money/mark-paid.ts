@@ -25,7 +25,7 @@ export const PAYMENT_METHOD_OPTIONS: MenuOption<PaymentMethod>[] = listOptions(P
   (option) => ({ ...option, icon: METHOD_ICONS[option.value], color: 'income' }),
 );
 
-interface PaymentQuestion {
+export interface PaymentQuestion {
   title: string;
   /** The default is today. */
   date?: CalendarDate;

@@ -2,9 +2,9 @@ import { type Band, bandFormSchema, getBandFormValues } from '@/lib/band';
 import { deleteBand, saveBand } from '@/services/bands';
 import { useAction } from '@/state/actions';
 
+import { EvenSplitField } from './EvenSplitField';
 import { Button } from '../Button';
 import { FormScreen } from '../forms/FormScreen';
-import { SwitchField } from '../forms/SwitchField';
 import { TextField } from '../forms/TextField';
 import { useRecordForm } from '../forms/use-record-form';
 import { showConfirmation } from '../overlays/prompts';
@@ -56,14 +56,7 @@ export function BandForm({ band, onSaved }: BandFormProps) {
         hint={id && 'Changes apply to gigs you book from now on.'}
       />
       <RowGroup>
-        <SwitchField
-          control={control}
-          name="isSplitEvenly"
-          label="Split evenly"
-          hint="The same for everyone, you included"
-          icon="divide"
-          iconColor="person"
-        />
+        <EvenSplitField control={control} name="isSplitEvenly" />
       </RowGroup>
       <BandMemberFields control={control} />
       {id ? (

@@ -1,16 +1,13 @@
-import { type BookingDetail, type BookingStatus } from '../booking';
+import type { BookingStatus } from '../booking';
 import { calculateCutBalanceCents } from '../booking-totals';
 import type { CalendarDate } from '../calendar-date';
 import { sumAmountCents } from '../collections';
 import type { CutDetail } from '../cuts';
 import type { Formatter } from '../formatter';
+import type { BillableBooking } from '../invoices/invoice-state';
 
 /** A balance is overdue after its invoice's due date, else after the gig. */
-export function isBalanceOverdue(
-  booking: BookingDetail & { owedCents: number },
-  nowMs: number,
-  today: CalendarDate,
-): boolean {
+export function isBalanceOverdue(booking: BillableBooking, nowMs: number, today: CalendarDate): boolean {
   if (booking.owedCents <= 0) return false;
   return booking.invoiceDueDate ? today > booking.invoiceDueDate : nowMs >= booking.endsAtMs;
 }

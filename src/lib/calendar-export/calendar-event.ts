@@ -1,6 +1,6 @@
 import type { BookingSummary, CalendarField } from '../booking';
-import type { BookingInstants, BookingTimes } from '../booking-times';
-import { type CalendarDate, HOUR_MS } from '../calendar-date';
+import { type BookingInstants, type BookingTimes, DEFAULT_DURATION_MS } from '../booking-times';
+import type { CalendarDate } from '../calendar-date';
 import type { Formatter } from '../formatter';
 import { joinParts, normalizeText } from '../text';
 import { getArrival } from '../travel/drive';
@@ -31,9 +31,6 @@ export interface ExportedBooking
 }
 
 export const DEFAULT_EVENT_TITLE = 'Gig';
-
-/** The length of the event of a booking without an end time. */
-const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 
 function hasField(booking: ExportedBooking, field: CalendarField): boolean {
   return booking.calendarFields.includes(field);

@@ -1,3 +1,5 @@
+import type { BookingDetail } from '../booking';
+import { calculateBalanceCents } from '../booking-totals';
 import type { CalendarDate } from '../calendar-date';
 import { sumAmountCents, sumBy } from '../collections';
 import type { InvoiceDetail, InvoiceFigures } from './invoice';
@@ -97,10 +99,26 @@ export function calculateUncreditedCents(balanceCents: number, invoices: Invoice
   return Math.max(0, Math.min(extrasCents, -balanceCents));
 }
 
-/** A booking's `balanceCents` with the extra lines of its `invoices`. Negative when the client overpaid. */
-export function calculateOwedCents(balanceCents: number, invoices: InvoiceView[]): number {
+function calculateOwedCents(balanceCents: number, invoices: InvoiceView[]): number {
   const owedExtrasCents = sumBy(invoices, getOwedExtrasCents);
   return owedExtrasCents > 0
     ? Math.max(0, balanceCents) + owedExtrasCents
     : balanceCents + calculateUncreditedCents(balanceCents, invoices);
+}
+
+export interface BillableBooking extends BookingDetail {
+  /** The balance of the pay, with the extra lines that were invoiced. Negative when the client overpaid. */
+  owedCents: number;
+  /** The draft, or the sent invoice on which money is owed. */
+  openInvoice: InvoiceView | undefined;
+}
+
+/** Invoices of other bookings in `invoices` are ignored. */
+export function buildBillableBooking(booking: BookingDetail, invoices: InvoiceView[]): BillableBooking {
+  const ownInvoices = invoices.filter((invoice) => invoice.bookingId === booking.id);
+  return {
+    ...booking,
+    owedCents: calculateOwedCents(calculateBalanceCents(booking), ownInvoices),
+    openInvoice: ownInvoices.find(isInvoiceOpen),
+  };
 }

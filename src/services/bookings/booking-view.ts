@@ -4,10 +4,9 @@ import { hasBookings } from '@/db/bookings';
 import type { Db } from '@/db/database';
 import { matchBookingInvoices } from '@/db/invoices';
 import { selectVenue } from '@/db/venues';
-import type { BookingDetail } from '@/lib/booking';
 import { type BookingTotals, calculateBookingTotals } from '@/lib/booking-totals';
 import { requireRecord } from '@/lib/errors';
-import { calculateOwedCents, type InvoiceView, isInvoiceOpen } from '@/lib/invoices/invoice-state';
+import { type BillableBooking, buildBillableBooking } from '@/lib/invoices/invoice-state';
 import type { Venue } from '@/lib/venue';
 
 import type { ServiceContext } from '../context';
@@ -15,13 +14,9 @@ import { loadInvoiceViews } from '../invoices/invoice-views';
 import { getMileageRates } from '../settings';
 
 /** Everything that the gig sheet displays about one booking. */
-export interface BookingView extends BookingDetail {
+export interface BookingView extends BillableBooking {
   venue: Venue;
   totals: BookingTotals;
-  /** The balance of the pay, with the extra lines that were invoiced. */
-  owedCents: number;
-  /** The draft, or the sent invoice on which money is owed. */
-  openInvoice: InvoiceView | undefined;
   hasLaterInSeries: boolean;
 }
 
@@ -32,14 +27,10 @@ export async function loadBookingView(
 ): Promise<BookingView | null> {
   const booking = await selectBookingDetail(db, id);
   if (!booking) return null;
-  const totals = calculateBookingTotals(booking, getMileageRates(context));
-  const invoices = await loadInvoiceViews(context, db, matchBookingInvoices(id));
   return {
-    ...booking,
+    ...buildBillableBooking(booking, await loadInvoiceViews(context, db, matchBookingInvoices(id))),
     venue: requireRecord(await selectVenue(db, booking.venueId), 'venue'),
-    totals,
-    owedCents: calculateOwedCents(totals.balanceCents, invoices),
-    openInvoice: invoices.find(isInvoiceOpen),
+    totals: calculateBookingTotals(booking, getMileageRates(context)),
     hasLaterInSeries: await hasBookings(db, matchLaterInSeries(booking)),
   };
 }

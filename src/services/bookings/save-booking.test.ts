@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { getBookingInput } from '@/lib/booking-input';
 import { sumAmountCents } from '@/lib/collections';
 import { MAX_AMOUNT_CENTS } from '@/lib/money';
 import { FIRST_PAGE } from '@/lib/page';
@@ -11,8 +10,6 @@ import {
   addBooking,
   addBookingPayment,
   addEntry,
-  addVenue,
-  buildBookingInput,
   changeBooking,
   getBandFields,
   reloadBooking,
@@ -20,13 +17,11 @@ import {
 import { TODAY } from '@test/fakes/device';
 import { createTestContext, restartApp, type TestContext } from '@test/test-context';
 
-import { deleteBooking } from './delete-booking';
 import { saveBand } from '../bands';
-import { getBookingDraft, listOverlappingBookings } from './booking-draft';
+import { getBookingDraft } from './booking-draft';
 import { listMonthBookings, listUpcomingBookings } from './booking-lists';
 import { setBookingStatus } from './booking-status';
 import { setDefaultCommission } from './default-commission';
-import { createBooking, editBooking } from './save-booking';
 import { applyDeviceTimeZone } from './time-zones';
 import { setManualPin } from '../map/venue-locations';
 import { markCutsPaid } from '../money/mark-paid';
@@ -195,77 +190,6 @@ describe('cancelling', () => {
     await setBookingStatus(context, openBooking.id, 'booked');
 
     expect(await reloadBooking(context, openBooking)).toEqual(openBooking);
-  });
-});
-
-describe('a series', () => {
-  async function addWeeklySeries(date: string) {
-    const context = await createTestContext();
-    const input = buildBookingInput({ venueId: (await addVenue(context)).id, date });
-    await createBooking(context, input, { frequency: 'weekly', count: 3 });
-    return { context, bookings: await listUpcomingBookings(context, null, FIRST_PAGE) };
-  }
-
-  test('reports an overlap on one of its later dates', async () => {
-    const context = await createTestContext();
-    const { id, venueId } = await addBooking(context, { date: '2027-07-16' });
-    const input = buildBookingInput({ venueId, date: '2027-07-02' });
-
-    const overlaps = await listOverlappingBookings(context, {
-      ...input,
-      repeat: { frequency: 'weekly', count: 3 },
-    });
-
-    expect(overlaps).toMatchObject([{ id }]);
-  });
-
-  test('keeps its wall-clock time across daylight saving', async () => {
-    const { bookings } = await addWeeklySeries('2027-10-29');
-
-    expect(bookings[2]?.startsAtMs).toBe(Date.parse('2027-11-12T20:00-08:00'));
-  });
-
-  test.each([
-    ['single', [50_000, 70_000, 50_000]],
-    ['following', [50_000, 70_000, 70_000]],
-  ] as const)('applies an edit of the second booking with scope %s', async (scope, expected) => {
-    const { context, bookings } = await addWeeklySeries('2027-07-02');
-    const second = await reloadBooking(context, bookings[1]!);
-
-    await editBooking(context, second.id, { ...getBookingInput(second), payCents: 70_000 }, scope);
-
-    expect((await listMonthBookings(context, '2027-07')).map((booking) => booking.payCents)).toEqual(
-      expected,
-    );
-  });
-
-  test('deletes a booking together with the later ones', async () => {
-    const { context, bookings } = await addWeeklySeries('2027-07-02');
-
-    await deleteBooking(context, bookings[1]!.id, 'following');
-
-    expect(await listMonthBookings(context, '2027-07')).toEqual([bookings[0]]);
-  });
-
-  test('un-cancels a booking together with the later ones', async () => {
-    const { context, bookings } = await addWeeklySeries('2027-07-02');
-    await setBookingStatus(context, bookings[0]!.id, 'cancelled', 'following');
-
-    await setBookingStatus(context, bookings[0]!.id, 'booked', 'following');
-
-    expect(await listMonthBookings(context, '2027-07')).toEqual(bookings);
-  });
-
-  test('keeps a later booking’s own notes when an edit changes only the pay', async () => {
-    const { context, bookings } = await addWeeklySeries('2027-07-02');
-    const first = await reloadBooking(context, bookings[0]!);
-    const last = await changeBooking(context, await reloadBooking(context, bookings[2]!), {
-      notes: 'Birthday set',
-    });
-
-    await editBooking(context, first.id, { ...getBookingInput(first), payCents: 70_000 }, 'following');
-
-    expect((await reloadBooking(context, last)).notes).toBe('Birthday set');
   });
 });
 

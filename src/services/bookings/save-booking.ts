@@ -9,6 +9,7 @@ import {
   buildBooking,
   getBookingInput,
   getFallbackCommissionBasisPoints,
+  omitSurvivingCuts,
 } from '@/lib/booking-input';
 import { requireRecord } from '@/lib/errors';
 import { listRepeatDates, NO_REPEAT } from '@/lib/repeat';
@@ -107,7 +108,7 @@ export function editBooking(
         context,
         db,
         later,
-        applySeriesEdit(getBookingInput(later), getBookingInput(booking), input),
+        applySeriesEdit(getBookingInput(later), getBookingInput(booking), omitSurvivingCuts(input, booking)),
       );
     }
   });

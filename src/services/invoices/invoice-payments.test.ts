@@ -14,6 +14,7 @@ import { markInvoicePaid, markInvoiceSent, markInvoiceUnpaid, voidInvoice } from
 import { deleteInvoice } from './save-invoice';
 import { setBookingStatus } from '../bookings/booking-status';
 import { deleteBookingPayment, writeOffBalance } from '../money/booking-payments';
+import { getTaxYear } from '../taxes/tax-year';
 
 const BY_CHECK = { date: TODAY, method: 'check' } as const;
 const WITH_TRAVEL = { extraLines: [{ description: 'Travel', amountCents: 5_000 }] };
@@ -122,6 +123,16 @@ describe('payments recorded on the gig', () => {
     await addBookingPayment(context, booking, { amountCents: 35_000 });
 
     expect((await reloadInvoice(context, invoice)).state).toBe('paid');
+  });
+
+  test('the tax year lists a past gig whose extra lines are still open', async () => {
+    const context = await createTestContext();
+    const booking = await addBooking(context, { date: '2027-06-04' });
+    await addSentInvoice(context, booking, WITH_TRAVEL);
+
+    await addBookingPayment(context, booking);
+
+    expect((await getTaxYear(context, 2027)).unsettledBookings).toMatchObject([{ owedCents: 5_000 }]);
   });
 
   test('a draft for a gig that was paid needs no sending', async () => {

@@ -8,7 +8,7 @@ import {
   selectInvoiceDetails,
 } from '@/db/invoices';
 import { requireRecord } from '@/lib/errors';
-import { buildInvoiceView, type InvoiceView } from '@/lib/invoices/invoice-state';
+import { buildInvoiceView, type InvoiceView, isAwaitingPayment } from '@/lib/invoices/invoice-state';
 import type { Page } from '@/lib/page';
 
 import { getToday, type ServiceContext } from '../context';
@@ -36,6 +36,10 @@ export async function loadUnpaidInvoices(context: ServiceContext, db: Db): Promi
   return (await loadInvoiceViews(context, db, matchPossiblyUnpaid()))
     .filter((invoice) => invoice.openCents > 0)
     .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
+}
+
+export async function loadAwaitedInvoices(context: ServiceContext, db: Db): Promise<InvoiceView[]> {
+  return (await loadUnpaidInvoices(context, db)).filter(isAwaitingPayment);
 }
 
 export async function getInvoiceView(context: ServiceContext, id: string): Promise<InvoiceView | null> {

@@ -3,47 +3,32 @@ import { selectBookingDetails } from '@/db/booking-details';
 import type { Db } from '@/db/database';
 import { selectPersonPayments } from '@/db/payments';
 import type { AttentionItem } from '@/lib/attention';
-import { type BookingDetail, getBookingName } from '@/lib/booking';
-import { calculateBalanceCents } from '@/lib/booking-totals';
+import { getBookingName } from '@/lib/booking';
 import { sumByPerson, sumByYear } from '@/lib/books/open-cuts';
 import { isBalanceOverdue } from '@/lib/books/payment-status';
 import { getYear, getYearRange } from '@/lib/calendar-date';
-import { groupBy } from '@/lib/collections';
 import { formatRelativeDate } from '@/lib/date-format';
-import { calculateOwedCents, isAwaitingPayment } from '@/lib/invoices/invoice-state';
+import { type BillableBooking, buildBillableBooking } from '@/lib/invoices/invoice-state';
 
 import { assertFeature } from '../access';
 import { getToday, type ServiceContext } from '../context';
-import { loadUnpaidInvoices } from '../invoices/invoice-views';
+import { loadAwaitedInvoices } from '../invoices/invoice-views';
 
-export interface Receivable extends BookingDetail {
-  /** The balance of the pay, with the extra lines that were invoiced. */
-  owedCents: number;
+export interface Receivable extends BillableBooking {
   isOverdue: boolean;
-  hasSentInvoice: boolean;
 }
 
 async function loadReceivables(context: ServiceContext, db: Db): Promise<Receivable[]> {
   const nowMs = context.ports.device.getNowMs();
   const today = getToday(context);
-  const sentInvoices = (await loadUnpaidInvoices(context, db)).filter(isAwaitingPayment);
-  const invoicesByBookingId = groupBy(sentInvoices, (invoice) => invoice.bookingId);
+  const sentInvoices = await loadAwaitedInvoices(context, db);
   const invoicedIds = sentInvoices
     .filter((invoice) => invoice.depositCents === null)
     .map((invoice) => invoice.bookingId);
   const bookings = await selectBookingDetails(db, matchReceivable(nowMs, invoicedIds));
-  return bookings.map((booking) => {
-    const invoices = invoicesByBookingId.get(booking.id) ?? [];
-    const receivable = {
-      ...booking,
-      owedCents: calculateOwedCents(calculateBalanceCents(booking), invoices),
-    };
-    return {
-      ...receivable,
-      isOverdue: isBalanceOverdue(receivable, nowMs, today),
-      hasSentInvoice: invoices.length > 0,
-    };
-  });
+  return bookings
+    .map((booking) => buildBillableBooking(booking, sentInvoices))
+    .map((booking) => ({ ...booking, isOverdue: isBalanceOverdue(booking, nowMs, today) }));
 }
 
 /** The gigs behind "Owed to you", oldest first. */
@@ -55,7 +40,7 @@ export function listReceivables(context: ServiceContext): Promise<Receivable[]> 
 export async function loadOverdueBalanceItems(context: ServiceContext, db: Db): Promise<AttentionItem[]> {
   const today = getToday(context);
   return (await loadReceivables(context, db))
-    .filter((booking) => booking.isOverdue && booking.status === 'completed' && !booking.hasSentInvoice)
+    .filter((booking) => booking.isOverdue && booking.status === 'completed' && !booking.openInvoice)
     .map((booking) => ({
       kind: 'overdueBalance',
       recordId: booking.id,

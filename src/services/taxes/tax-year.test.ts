@@ -8,6 +8,7 @@ import { addBand, addBandBooking, addBooking, addBookingPayment, addEntry } from
 import { payFirstCut } from '@test/tax-factories';
 import { createTestContext, type TestContext } from '@test/test-context';
 
+import { loadLedger } from './ledger';
 import { deleteMileageRate, saveMileageRate } from './mileage-rates';
 import { getTaxLineDetail, getTaxYear } from './tax-year';
 import { setBookingStatus } from '../bookings/booking-status';
@@ -145,6 +146,17 @@ describe('deductions', () => {
 
     expect(line?.records.map((record) => record.amountCents)).toEqual([500, 4_000, 7_000]);
     expect(line?.amountCents).toBe(7_500);
+  });
+
+  test('in a range across New Year, a December trip leaves January’s fuel deducted', async () => {
+    const context = await createTestContext();
+    await addTrip(context, '2026-12-31');
+    await addEntry(context, { category: 'fuel', date: '2027-01-02' });
+    const range = { startDate: '2026-12-01', endDate: '2027-01-31' };
+
+    const ledger = await context.database.runQuery((db) => loadLedger(context, db, range));
+
+    expect(ledger.map((record) => record.taxItem)).toEqual(['mileage', 'fuel']);
   });
 
   test('mileage in another year leaves fuel deducted', async () => {

@@ -2,8 +2,8 @@ import { matchBookingIds } from '@/db/booking-conditions';
 import { selectBookingDetails } from '@/db/booking-details';
 import type { Db } from '@/db/database';
 import { selectUnsettledBookingIds } from '@/db/unsettled-bookings';
-import type { BookingDetail } from '@/lib/booking';
-import { getYearRange } from '@/lib/calendar-date';
+import { type CalendarDate, getYearRange } from '@/lib/calendar-date';
+import { type BillableBooking, buildBillableBooking } from '@/lib/invoices/invoice-state';
 import type { Page } from '@/lib/page';
 import type { LedgerRecord } from '@/lib/taxes/ledger';
 import type { PeriodSummary } from '@/lib/taxes/ledger-groups';
@@ -13,6 +13,7 @@ import { listUsedLines, summarizeAmounts, type TaxLine } from '@/lib/taxes/tax-s
 import { assertFeature } from '../access';
 import type { ServiceContext } from '../context';
 import { loadLedger, loadPeriodSummary } from './ledger';
+import { loadAwaitedInvoices } from '../invoices/invoice-views';
 
 const UNSETTLED_PREVIEW_PAGE = { offset: 0, limit: 3 };
 
@@ -21,7 +22,15 @@ interface UnsettledPage {
   /** Of all pages. */
   unsettledCount: number;
   /** Newest first. */
-  unsettledBookings: BookingDetail[];
+  unsettledBookings: BillableBooking[];
+}
+
+/** The past bookings up to `latestDate` on which money is open, and the invoices that await payment. */
+export async function loadUnsettledIds(context: ServiceContext, db: Db, latestDate: CalendarDate) {
+  const sentInvoices = await loadAwaitedInvoices(context, db);
+  const invoicedIds = sentInvoices.map((invoice) => invoice.bookingId);
+  const ids = await selectUnsettledBookingIds(db, context.ports.device.getNowMs(), latestDate, invoicedIds);
+  return { ids, sentInvoices };
 }
 
 async function loadUnsettledPage(
@@ -30,23 +39,22 @@ async function loadUnsettledPage(
   year: number,
   page: Page,
 ): Promise<UnsettledPage> {
-  const ids = await selectUnsettledBookingIds(
-    db,
-    context.ports.device.getNowMs(),
-    getYearRange(year).endDate,
-  );
+  const { ids, sentInvoices } = await loadUnsettledIds(context, db, getYearRange(year).endDate);
   const bookings = await selectBookingDetails(
     db,
     matchBookingIds(ids.slice(page.offset, page.offset + page.limit)),
   );
-  return { unsettledCount: ids.length, unsettledBookings: bookings.reverse() };
+  return {
+    unsettledCount: ids.length,
+    unsettledBookings: bookings.reverse().map((booking) => buildBillableBooking(booking, sentInvoices)),
+  };
 }
 
 export async function listUnsettledBookings(
   context: ServiceContext,
   year: number,
   page: Page,
-): Promise<BookingDetail[]> {
+): Promise<BillableBooking[]> {
   assertFeature(context, 'taxYear');
   return (await context.database.runQuery((db) => loadUnsettledPage(context, db, year, page)))
     .unsettledBookings;

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { Band } from '@/lib/band';
 import { openNewBandForm, useBands } from '@/state/people';
 
@@ -12,9 +14,15 @@ interface BandChipsProps {
 
 export function BandChips({ bandId, onChoose }: BandChipsProps) {
   const { data: bands = [] } = useBands();
+  // The band that the form opened with comes first, so that it is in view. A tap moves no chip.
+  const [initialBandId] = useState(bandId);
+  const orderedBands = [
+    ...bands.filter((band) => band.id === initialBandId),
+    ...bands.filter((band) => band.id !== initialBandId),
+  ];
   return (
     <ChipScroller>
-      {bands.map((band) => {
+      {orderedBands.map((band) => {
         const isSelected = band.id === bandId;
         return (
           <Chip

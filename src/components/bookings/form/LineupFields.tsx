@@ -14,9 +14,9 @@ import { CutEditor } from './CutEditor';
 import { useLineupPreview } from './use-lineup-preview';
 import { FieldError } from '../../forms/FieldError';
 import { FieldFrame } from '../../forms/FieldFrame';
-import { SwitchField } from '../../forms/SwitchField';
 import { ListRow } from '../../ListRow';
 import { listOptions } from '../../options';
+import { EvenSplitField } from '../../people/EvenSplitField';
 import { RowGroup } from '../../RowGroup';
 import { SegmentedControl } from '../../SegmentedControl';
 
@@ -92,16 +92,7 @@ export function LineupFields({ form }: BookingFieldsProps) {
             onPress={() => pickNewPlayer(addPlayer)}
           />
         )}
-        {type !== 'solo' && rows.length > 0 && (
-          <SwitchField
-            control={control}
-            name="isSplitEvenly"
-            label="Split evenly"
-            hint="The same for everyone, you included"
-            icon="divide"
-            iconColor="person"
-          />
-        )}
+        {type !== 'solo' && rows.length > 0 && <EvenSplitField control={control} name="isSplitEvenly" />}
       </RowGroup>
       <FieldError message={lineupError?.root?.message ?? lineupError?.message} />
     </>

@@ -8,29 +8,26 @@ import { useFormatter, useToday } from '@/state/settings';
 import type { BookingProps } from './booking-props';
 import { openPaymentForm } from './booking-routes';
 import { Button } from '../../Button';
-import { promptInvoicePaid } from '../../invoices/invoice-actions';
+import { promptOwedPaid } from '../../invoices/invoice-actions';
 import { ListRow } from '../../ListRow';
-import { promptBookingPaid } from '../../money/mark-paid';
 
 export function BalanceRow({ booking }: BookingProps) {
   const today = useToday();
   const formatter = useFormatter();
   const balance = formatter.formatAmount(booking.owedCents);
-  const invoiceWithExtras = getOwedExtrasCents(booking.openInvoice) > 0 ? booking.openInvoice : undefined;
+  const hasExtras = getOwedExtrasCents(booking.openInvoice) > 0;
   const isOverdue = isBalanceOverdue(booking, useNowMs(), today);
   const [markPaid] = useAction((context) =>
-    invoiceWithExtras
-      ? promptInvoicePaid(context, invoiceWithExtras, formatter)
-      : promptBookingPaid(context, booking.id, {
-          title: `${balance} received`,
-          onOtherAmount: () => openPaymentForm(booking.id),
-        }),
+    promptOwedPaid(context, booking, formatter, {
+      title: `${balance} received`,
+      onOtherAmount: () => openPaymentForm(booking.id),
+    }),
   );
   return (
     <ListRow
       icon="clock"
       iconColor={isOverdue ? 'expense' : 'date'}
-      title={`${balance} ${invoiceWithExtras ? 'with extras' : 'balance'}`}
+      title={`${balance} ${hasExtras ? 'with extras' : 'balance'}`}
       subtitle={`${isOverdue ? 'Was due' : 'Due'} ${formatShortDate(booking.invoiceDueDate ?? booking.date, today)}`}
       subtitleColor={isOverdue ? 'expense' : undefined}
       trailing={

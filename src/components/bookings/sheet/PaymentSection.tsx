@@ -45,8 +45,8 @@ export function PaymentSection({ booking }: BookingProps) {
         {booking.payments.map((payment) => (
           <ListRow
             key={payment.id}
-            icon="arrow-down-left"
-            iconColor="income"
+            icon={payment.amountCents < 0 ? 'corner-up-left' : 'arrow-down-left'}
+            iconColor={getAmountColor(payment.amountCents)}
             title={getPaymentName(payment)}
             subtitle={describePayment(payment)}
             value={formatSignedAmount(payment.amountCents)}

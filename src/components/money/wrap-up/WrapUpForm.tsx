@@ -1,6 +1,7 @@
 import { getBookingName } from '@/lib/booking';
 import { wrapUpFormSchema, type WrapUpFormValues } from '@/lib/books/wrap-up';
 import { formatWeekdayDate } from '@/lib/date-format';
+import { joinParts } from '@/lib/text';
 import { wrapUpBooking, type WrapUpView } from '@/services/money/wrap-up';
 import { useFormatter, useToday } from '@/state/settings';
 import { showToast } from '@/state/toast';
@@ -49,7 +50,7 @@ export function WrapUpForm({ view, initialValues }: WrapUpFormProps) {
     >
       <Column>
         <Text variant="label" color="date">
-          {formatWeekdayDate(booking.date, useToday())}
+          {joinParts([formatWeekdayDate(booking.date, useToday()), formatter.formatBookingTimes(booking)])}
         </Text>
         <Text variant="subtitle" role="heading">
           {getBookingName(booking)}

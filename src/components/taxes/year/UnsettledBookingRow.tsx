@@ -1,38 +1,41 @@
-import { type BookingDetail, getBookingName } from '@/lib/booking';
+import { getBookingName } from '@/lib/booking';
 import { calculateBookingTotals } from '@/lib/booking-totals';
 import { getEarlierDate } from '@/lib/calendar-date';
 import { formatShortDate } from '@/lib/date-format';
+import type { BillableBooking } from '@/lib/invoices/invoice-state';
 import { joinParts } from '@/lib/text';
 import { useAction } from '@/state/actions';
 import { openBooking } from '@/state/bookings';
 import { useFormatter, useMileageRates, useToday } from '@/state/settings';
 
 import { Button } from '../../Button';
+import { promptOwedPaid } from '../../invoices/invoice-actions';
 import { ListRow } from '../../ListRow';
-import { promptBookingPaid, promptCutsPaid } from '../../money/mark-paid';
+import { promptCutsPaid } from '../../money/mark-paid';
 
 interface UnsettledBookingRowProps {
-  booking: BookingDetail;
+  booking: BillableBooking;
 }
 
 /** One row for an open balance and one for unpaid cuts. "Mark paid" proposes the gig's date. */
 export function UnsettledBookingRow({ booking }: UnsettledBookingRowProps) {
-  const { formatAmount } = useFormatter();
+  const formatter = useFormatter();
+  const { formatAmount } = formatter;
   const today = useToday();
   const name = getBookingName(booking);
-  const { id } = booking;
+  const { id, owedCents } = booking;
   const date = getEarlierDate(booking.date, today);
-  const { balanceCents, owedToBandCents } = calculateBookingTotals(booking, useMileageRates());
+  const { owedToBandCents } = calculateBookingTotals(booking, useMileageRates());
 
   const [markBalancePaid] = useAction((context) =>
-    promptBookingPaid(context, id, { title: `${formatAmount(balanceCents)} from ${name}`, date }),
+    promptOwedPaid(context, booking, formatter, { title: `${formatAmount(owedCents)} from ${name}`, date }),
   );
   const [markCutsPaid] = useAction((context) => {
     const cutIds = booking.cuts.map((cut) => cut.id);
     return promptCutsPaid(context, cutIds, { title: `${formatAmount(owedToBandCents)} to the band`, date });
   });
   const debts = [
-    { amountCents: balanceCents, label: 'owed to you', markPaid: markBalancePaid },
+    { amountCents: owedCents, label: 'owed to you', markPaid: markBalancePaid },
     { amountCents: owedToBandCents, label: 'owed to the band', markPaid: markCutsPaid },
   ] as const;
 
