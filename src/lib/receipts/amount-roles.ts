@@ -52,20 +52,20 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   [
     'total',
     new RegExp(
-      `${TOTAL}|(?:BAL|BALANCE|AMOUNT|AMT|PAYMENT)(?:DUE|PAYABLE)|^(?:BALANCE|DUE)$|TOPAY$|PLEASEPAY|NETT?(?:AMT|AMOUNT)`,
+      `${TOTAL}|(?:BAL|BALANCE|AMOUNT|AMT|PAYMENT|NET)(?:DUE|PAYABLE)|^(?:BAL|BALANCE|DUE)$|TOPAY$|PLEASEPAY|PAYTHIS|NETT?(?:AMT|AMOUNT)`,
     ),
   ],
   [
     'payment',
     new RegExp(`${CARD}|CASH(?!IER|EW)|^CARD|GIFTCARD|^MC$|PAYMENT|PAID|CHARGED|(?:APPLE|GOOGLE)PAY|PAYPAL`),
   ],
-  ['charge', /^(?:FUEL|GAS|SALE|PURCHASE|PARKING|TRANSACTION)?(?:AMOUNT|AMT|SALE|PURCHASE|FEE|FARE)$/],
+  ['charge', /^(?:FUEL|GAS|SALE|PURCHASE|PARKING|TRANSACTION|CHARGE)?(?:AMOUNT|AMT|SALE|PURCHASE|FEE|FARE)$/],
 ];
 
 /** Digits that OCR reads in place of a letter: "T0TAL". */
 const LETTERS_BY_DIGIT: Record<string, string> = { 0: 'O', 1: 'L', 4: 'A', 5: 'S', 8: 'B' };
 
-const ITEM_COUNT = /\d+\s?ITEMS?/;
+const ITEM_COUNT = /\d+\s*ITEMS?/;
 /** Another column of the row: "GALLONS 10.214  TOTAL". */
 const COLUMN_BEFORE_TOTAL = /.*\d(?=.*TOTAL)/;
 

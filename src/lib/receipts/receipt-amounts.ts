@@ -22,9 +22,11 @@ const SUMMARY_HEADING = /(?:TAX|GST|VAT)\s?(?:SUMMARY|ANALYSIS|BREAKDOWN)/;
 /** A tax summary has a heading, column titles, a few rates and its own total. */
 const SUMMARY_ROW_COUNT = 5;
 
-/** Restores the digits of an amount that OCR read as letters: "1O.5O". */
+/** Restores the digits of an amount that OCR read as letters, "1O.5O", and a tax's omitted zero, "TAX .77". */
 function restoreDigits(text: string): string {
-  return text.replace(/(?<![A-Z])\d[\dO]*\.[\dO]{2}(?![A-Z])/g, (amount) => amount.replace(/O/g, '0'));
+  return text
+    .replace(/(?<![A-Z])\d[\dO]*\.[\dO]{2}(?![A-Z])/g, (amount) => amount.replace(/O/g, '0'))
+    .replace(/(TAX|%)[\s:$]+\.(?=\d\d)/g, '$1 0.');
 }
 
 function parseRowAmounts(text: string): ReceiptAmount[] {

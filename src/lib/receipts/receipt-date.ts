@@ -27,7 +27,7 @@ const END = String.raw`(?=${TIME}|$|[^\d:/])`;
 const YEAR = String.raw`(20\d\d|\d\d)${END}`;
 const SEPARATOR = String.raw`\s?([/.-])\s?`;
 const SAME_SEPARATOR = String.raw`\s?\2\s?`;
-const GAP = String.raw`[\s/.,'’-]{0,3}`;
+const GAP = String.raw`[\s/.,'-]{0,3}`;
 
 const YEAR_FIRST_DATE = new RegExp(
   String.raw`${START}(20\d\d)${SEPARATOR}(\d\d?)${SAME_SEPARATOR}(\d\d?)${END}`,
@@ -35,14 +35,15 @@ const YEAR_FIRST_DATE = new RegExp(
 const NUMERIC_DATE = new RegExp(String.raw`${START}(\d\d?)${SEPARATOR}(\d\d?)${SAME_SEPARATOR}${YEAR}`);
 /** A date that has run into the number before it: "CHECK441706/11/27". */
 const JOINED_NUMERIC_DATE = new RegExp(String.raw`(\d\d)(/)(\d\d)/${YEAR}`);
-const DAY_FIRST_DATE = new RegExp(`(?:^|[^\\d:])${DAY}${GAP}${MONTH}${GAP}${YEAR}(?!${GAP}20\\d\\d|['’])`);
-const MONTH_FIRST_DATE = new RegExp(String.raw`${MONTH}${GAP}${DAY}(?:[\s/.,'’-]{1,3}|(?=20\d\d))${YEAR}`);
+const DAY_FIRST_DATE = new RegExp(`(?:^|[^\\d:])${DAY}${GAP}${MONTH}${GAP}${YEAR}(?!${GAP}20\\d\\d|')`);
+const MONTH_FIRST_DATE = new RegExp(String.raw`${MONTH}${GAP}${DAY}(?:[\s/.,'-]{1,3}|(?=20\d\d))${YEAR}`);
 
 /** Labels are matched without their spaces. */
 const OTHER_DATE_LABEL =
   /EXP(?!RESS|ERIENCE|O|ENSE)|VALID|UNTIL|(?<!DRIVE-?)THRU|THROUGH|BEFORE|RETURN|EXCHANGE|REDEEM|OFFER|DUE|READY|PROMISED|SINCE|BIRTH|DOB|ARRIV|CHECK-?IN|NEXT|RENEW|EVENTDATE/;
 const PURCHASE_DATE_LABEL = /DATE|PAID|PLACED|DEPART|CHECK-?OUT|EXIT/;
 const TIME_PATTERN = new RegExp(TIME);
+const APOSTROPHE_VARIANTS = /[‘’´′`]/g;
 
 function buildDate(yearText: string, month: number, day: number): CalendarDate | null {
   const year = Number(yearText.padStart(4, '20'));
@@ -80,7 +81,10 @@ function parseMonthFirstDate(text: string): CalendarDate | null {
 /** Returns the date in the upper-case `text`. A date that is impossible in `dateOrder` is read the other way round. */
 export function parseRowDate(text: string, dateOrder: DateOrder): CalendarDate | null {
   const digitText = text.replace(/\bO(?=\d[/-])|(?<=\d[/-])O(?=\d)|(?<=\d)O(?=[\d/])/g, '0');
-  return parseNumericDate(digitText, dateOrder) ?? parseDayFirstDate(text) ?? parseMonthFirstDate(text);
+  const wordText = text.replace(APOSTROPHE_VARIANTS, "'");
+  return (
+    parseNumericDate(digitText, dateOrder) ?? parseDayFirstDate(wordText) ?? parseMonthFirstDate(wordText)
+  );
 }
 
 /** Prefers a date with a label or a time, then the first. Skips deadlines, expiry dates and arrivals. */

@@ -9,6 +9,7 @@ const MIN_SCORE = 3;
 const CASH_ROUNDING_CENTS = 5;
 /** With more terms, some combination reaches almost any amount by chance. */
 const MAX_TERM_COUNT = 5;
+const ZERO_TOTAL = /^TOTAL\W*0?\.00$/;
 
 function filterByRole(amounts: ReceiptAmount[], ...roles: AmountRole[]): ReceiptAmount[] {
   return amounts.filter((amount) => roles.includes(amount.role));
@@ -99,6 +100,17 @@ function isConfirmedByArithmetic(amounts: ReceiptAmount[], candidateCents: numbe
   });
 }
 
+/** Amounts that are a subtotal plus the taxes and tips below it, whatever their own label is. */
+function listSummedCents(amounts: ReceiptAmount[]): number[] {
+  return filterByRole(amounts, 'subtotal').flatMap((subtotal) => {
+    const laterAmounts = amounts.slice(amounts.indexOf(subtotal) + 1);
+    const sum = laterAmounts.find(({ role }) => role !== 'adjustment' && role !== 'tip');
+    if (!sum || sum === laterAmounts[0]) return [];
+    const termCents = sumAmountCents([subtotal, ...listBetween(amounts, subtotal, sum)]);
+    return termCents === sum.amountCents ? termCents : [];
+  });
+}
+
 function scoreCandidate(amounts: ReceiptAmount[], candidateCents: number): number {
   const labels = filterByRole(amounts, 'total', 'charge').filter(
     (amount) => amount.amountCents === candidateCents,
@@ -131,6 +143,18 @@ function isFollowedByTip(amounts: ReceiptAmount[], candidateCents: number): bool
   return lastIndex >= 0 && filterByRole(amounts.slice(lastIndex + 1), 'tip').length === 1;
 }
 
+/**
+ * Whether the candidate and the amounts above it add up to the amount below it. On curled paper the total's
+ * label can be level with the tax.
+ */
+function isTermOfNextAmount(amounts: ReceiptAmount[], candidateCents: number): boolean {
+  const nextIndex = amounts.map((amount) => amount.amountCents).lastIndexOf(candidateCents) + 1;
+  const terms = amounts.slice(0, nextIndex).slice(-MAX_TERM_COUNT);
+  return terms
+    .slice(0, -1)
+    .some((_, index) => sumAmountCents(terms.slice(index)) === amounts[nextIndex]?.amountCents);
+}
+
 /** A round amount of cash whose change is unknown says nothing about the total. */
 function isRoundTender(amounts: ReceiptAmount[], paidCents: number): boolean {
   return (
@@ -140,7 +164,7 @@ function isRoundTender(amounts: ReceiptAmount[], paidCents: number): boolean {
 
 /**
  * Scores every amount that could be the total by its label, by what was paid and by the receipt's own
- * arithmetic. Returns null for a refund, and when the evidence is weak or contradicts itself.
+ * arithmetic. Returns null for a refund or a free purchase, and when the evidence is weak or contradicts itself.
  */
 export function findTotalCents(rowTexts: string[]): number | null {
   const amounts = listReceiptAmounts(rowTexts);
@@ -150,12 +174,19 @@ export function findTotalCents(rowTexts: string[]): number | null {
     ...listCents(amounts, 'refund'),
   ];
   const paidCents = listPaidCents(amounts).filter((cents) => !isRoundTender(amounts, cents));
-  const [best, runnerUp] = [...new Set([...listCents(amounts, 'total', 'charge'), ...paidCents])]
+  const candidateCents = [
+    ...listCents(amounts, 'total', 'charge'),
+    ...paidCents,
+    ...listSummedCents(amounts),
+  ];
+  const [best, runnerUp] = [...new Set(candidateCents)]
     .filter((cents) => !excludedCents.includes(cents))
     .map((cents) => ({ cents, score: scoreCandidate(amounts, cents) }))
     .sort((first, second) => second.score - first.score);
 
   if (!best || best.score < MIN_SCORE || isFollowedByTip(amounts, best.cents)) return null;
+  if (best.score <= WEIGHTS.totalLabel && isTermOfNextAmount(amounts, best.cents)) return null;
+  if (best.score < WEIGHTS.totalLabel && rowTexts.some((text) => ZERO_TOTAL.test(text))) return null;
   if (!runnerUp) return best.cents;
   const requiredLead = isMisreading(best.cents, runnerUp.cents) ? 2 : 1;
   return best.score - runnerUp.score >= requiredLead ? best.cents : null;
