@@ -44,6 +44,7 @@ describe('the total', () => {
     ['beside another column', 'Gallons 12.481  Total  $43.17', 4_317],
     ['with thousands', 'Total  $1,284.00', 128_400],
     ['with a decimal comma', 'Total  1.284,50 €', 128_450],
+    ['with a currency sign before a decimal comma', 'Total  €12,50', 1_250],
     ['without cents', 'Total  $20', 2_000],
     ['below its label', 'Total | $18.25', 1_825],
     ['with misread letters and digits', 'T0TA1  1O.5O', 1_050],

@@ -12,7 +12,7 @@ export interface ReceiptAmount {
 const WHOLE_UNITS = String.raw`[1-9]\d{0,2}(?:[,.]\d{3})+|\d{1,7}`;
 /** Two decimals, so that neither a fuel price, a rate nor a part of a date matches. */
 const DECIMAL_AMOUNT = String.raw`(?<![\d/]|\d[.,:])(${WHOLE_UNITS})(?: ?\. ?|,)(\d\d)(?![\d/]|[.,:]\d|\s?%)`;
-const WHOLE_AMOUNT = String.raw`[$€£] ?(\d[\d,]*)$`;
+const WHOLE_AMOUNT = String.raw`[$€£] ?(\d+(?:,\d{3})*)$`;
 const AMOUNT = new RegExp(`${DECIMAL_AMOUNT}|${WHOLE_AMOUNT}`, 'g');
 
 const TIP_PERCENT = /(?<![\d.])(?:1[0-9]|2[0-5]|30)(?:\.0+)?\s?%/g;
