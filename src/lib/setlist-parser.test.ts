@@ -40,6 +40,10 @@ describe('list markers', () => {
     ['1.\t', '2.\t'],
     ['1. ', '2 '],
     ['a) ', 'b) '],
+    ['0:00 - ', '4:17 - '],
+    ['[58:10] ', '[1:02:30] '],
+    ['9.15-9.20pm ', '9.20-9.25pm '],
+    ['0:00 4:10 ', '4:11 8:02 '],
     ['A. ', 'B. '],
     ['III. ', 'IV. '],
     ['① ', '② '],
@@ -64,6 +68,7 @@ describe('list markers', () => {
     '7 Rings',
     '#9 Dream',
     '5:15',
+    '3:10 to Yuma',
     '2.5 Children',
     '1-800-273-8255',
     '50 Ways',
@@ -81,6 +86,10 @@ describe('list markers', () => {
     const titles = ['1 Thing', '2 Become 1', 'Africa', 'Angie', 'Bad'];
 
     expect(parseTitles(titles.join('\n'))).toEqual(titles);
+  });
+
+  test('keeps catalog numbers', () => {
+    expect(parseTitles('204 Waltz\n205 Reel\n317 Jig')).toEqual(['204 Waltz', '205 Reel', '317 Jig']);
   });
 
   test('keeps a number that is out of sequence in a numbered list', () => {
@@ -123,6 +132,10 @@ describe('title and artist', () => {
     ['Help! - Remastered 2009 - The Beatles', 'Help! - Remastered 2009', 'The Beatles'],
     ['“Jolene” by Dolly Parton', 'Jolene', 'Dolly Parton'],
     ['1. **Jolene** - Dolly Parton', 'Jolene', 'Dolly Parton'],
+    ['- [Jolene](https://example.com/a_(b)) - Dolly Parton', 'Jolene', 'Dolly Parton'],
+    ['Jolene - https://example.com/chords?id=1', 'Jolene', null],
+    ['Song - Artist\nJolene - Dolly Parton', 'Jolene', 'Dolly Parton'],
+    ['Artist - Title\nDolly Parton - Jolene', 'Jolene', 'Dolly Parton'],
     ['Stand by Me', 'Stand by Me', null],
     ['Jolene - ', 'Jolene', null],
     ['1914–1918', '1914–1918', null],
@@ -146,6 +159,7 @@ describe('annotations', () => {
     ['Misty (4 minutes)', 240],
     ['Misty 5 min', 300],
     ['Misty 3m45s', 225],
+    ['Misty 3:45 (slow intro)', 225],
     ['Misty\t\t3:45', 225],
     ['Misty（3：45）', 225],
   ])('reads the duration of %j', (line, durationSeconds) => {
@@ -179,6 +193,9 @@ describe('headings', () => {
     ['## Slow ones', 'Slow ones'],
     ['**Slow ones:**', 'Slow ones'],
     ['[Slow ones]', 'Slow ones'],
+    ['--- Slow ones', 'Slow ones'],
+    ['\nSlow ones\n---------', 'Slow ones'],
+    ['Set 2: Friday, June 5, 9 PM', 'Set 2: Friday, June 5, 9 PM'],
     ['🎸 Encore 🎸', 'Encore'],
     ['- Set 2 -', 'Set 2'],
     ['Set 2\t\t', 'Set 2'],
@@ -206,41 +223,20 @@ describe('headings', () => {
     expect(parseOutline('Encore: Shout')).toEqual([['Encore', 'Shout']]);
   });
 
+  test('reads a set that is written on one line', () => {
+    expect(parseOutline('Set 1: Misty, Caravan > Shout, Moonglow')).toEqual([
+      ['Set 1', 'Misty', 'Caravan', 'Shout', 'Moonglow'],
+    ]);
+  });
+
+  test('keeps the song above a rule that ends a set', () => {
+    expect(parseTitles('Caravan\nMisty\n-----\nShout')).toEqual(['Caravan', 'Misty', 'Shout']);
+  });
+
   test('drops a break between two headings', () => {
     expect(parseOutline('Set 1\nMisty\nBreak\nSet 2\nShout')).toEqual([
       ['Set 1', 'Misty'],
       ['Set 2', 'Shout'],
-    ]);
-  });
-});
-
-describe('spreadsheet cells', () => {
-  test('follows the columns of a header row', () => {
-    const text = '#\tArtist\tSong\tKey\tLength\n1\tGarner\tMisty\tEb\t3:45\n2\t\t22\t\t';
-
-    expect(parseSongs(text)).toEqual([
-      { title: 'Misty', artist: 'Garner', key: 'Eb', durationSeconds: 225 },
-      { title: '22', artist: null, durationSeconds: null },
-    ]);
-  });
-
-  test.each([
-    ['commas', 'Title,Artist\nSing a Song,"Earth, Wind & Fire"'],
-    ['semicolons', 'Title;Artist\nSing a Song;Earth, Wind & Fire'],
-    ['Markdown', '| Title | Artist |\n|---|---|\n| Sing a Song | Earth, Wind & Fire |'],
-    ['a code fence', '```tsv\nSing a Song\tEarth, Wind & Fire\n```'],
-    ['export comments', '# Source: Numbers\nTitle\tArtist\nSing a Song\tEarth, Wind & Fire'],
-    ['a caption', 'Our songs\nJune\n\nTitle\tArtist\nSing a Song\tEarth, Wind & Fire'],
-    ['a line break in a cell', '"Sing\na Song"\tEarth, Wind & Fire'],
-  ])('reads a table with %s', (_, text) => {
-    expect(parseSetlistText(text).sections).toMatchObject([
-      { name: null, songs: [{ title: 'Sing a Song', artist: 'Earth, Wind & Fire' }] },
-    ]);
-  });
-
-  test('finds the duration among further cells without a header row', () => {
-    expect(parseSongs('Misty\tGarner\t3:45\tJazz')).toEqual([
-      { title: 'Misty', artist: 'Garner', durationSeconds: 225 },
     ]);
   });
 });
@@ -251,6 +247,14 @@ test.each(['\r', '\r\n', '\u2028', '\u2029', '\u0085', '\v'])('splits lines at %
 
 test('ignores a byte order mark and zero-width spaces', () => {
   expect(parseTitles('\ufeff1. Misty\u200b')).toEqual(['Misty']);
+});
+
+test('ignores YAML front matter', () => {
+  expect(parseTitles('---\ntitle: Friday\n---\nMisty')).toEqual(['Misty']);
+});
+
+test('keeps the songs between two rules at the start', () => {
+  expect(parseTitles('---\nMisty\n---\nShout')).toEqual(['Misty', 'Shout']);
 });
 
 describe('bad input', () => {

@@ -2,7 +2,8 @@ import { UserError } from './errors';
 import { MAX_NAME_LENGTH, optionalNameField } from './fields';
 import { parseHeading } from './setlists/paste/headings';
 import { removeListMarkers } from './setlists/paste/list-markers';
-import { type ParsedSong, parseSongLine } from './setlists/paste/song-line';
+import { clearFrontMatter, markUnderlinedHeadings, removeLinks } from './setlists/paste/markdown';
+import { type ParsedSong, parseSongLine, swapTitleAndArtist } from './setlists/paste/song-line';
 import {
   flattenQuotedCells,
   parseTableHeader,
@@ -45,6 +46,8 @@ const INVISIBLE_CHARACTERS =
 const LONG_SYMBOL_RUN = /([\p{Pd}=_*~.─━═])\1{3,}/gu;
 const EXPORT_COMMENT = /^# [^:]+: /;
 const RULE_OR_CODE_FENCE = /^```|^[\s\p{Pd}=_*~#.•·─━═|:]*$/u;
+const TITLE_LABEL = /^#?(?:title|song|track)$/i;
+const ARTIST_LABEL = /^#?artist$/i;
 
 function createLengthError(lineNumber: number): UserError {
   return new UserError(
@@ -58,7 +61,7 @@ function assertNameLength(name: string | null, { lineNumber }: Line) {
 
 /** Keeps tabs, because they separate cells. */
 function cleanLine(text: string): string {
-  return text
+  return removeLinks(text)
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[^\S\t]+/g, ' ')
     .replace(LONG_SYMBOL_RUN, '$1$1$1')
@@ -66,8 +69,8 @@ function cleanLine(text: string): string {
 }
 
 function splitLines(text: string): Line[] {
-  const lines = flattenQuotedCells(text)
-    .split(LINE_ENDING)
+  const lineTexts = flattenQuotedCells(text).split(LINE_ENDING);
+  const lines = markUnderlinedHeadings(clearFrontMatter(lineTexts))
     .map((lineText, index) => ({ lineNumber: index + 1, text: lineText }))
     .filter((line) => line.text.trim() !== '');
   if (lines.length === 0) throw new UserError('The list is empty. Paste or type one song on each line.');
@@ -99,7 +102,7 @@ function groupLinesByHeading(lines: Line[]): LineGroup[] {
       if (!columns && group.lines.length <= MAX_CAPTION_LINE_COUNT) group.lines = [];
       columns = headerColumns;
     } else if (heading) {
-      group = { name: heading.name, lines: heading.songText ? [{ ...line, text: heading.songText }] : [] };
+      group = { name: heading.name, lines: (heading.songTexts ?? []).map((text) => ({ ...line, text })) };
       groups.push(group);
     } else {
       group.lines.push(columns && line.text.includes(columns.delimiter) ? { ...line, columns } : line);
@@ -119,13 +122,26 @@ function parseSongs(lines: Line[], unmarkedTexts: string[]): ParsedSong[] {
   });
 }
 
+function isLegend({ title, artist }: ParsedSong): boolean {
+  return TITLE_LABEL.test(title) && ARTIST_LABEL.test(artist ?? '');
+}
+
+/** A line that reads "Title - Artist" or "Artist - Title" is no song. It gives the order of the other lines. */
+function applyLegend(sections: ParsedSection[]): ParsedSection[] {
+  const isArtistFirst = sections.some(({ songs }) => songs.map(swapTitleAndArtist).some(isLegend));
+  return sections.map(({ name, songs }) => ({
+    name,
+    songs: (isArtistFirst ? songs.map(swapTitleAndArtist) : songs).filter((song) => !isLegend(song)),
+  }));
+}
+
 /** Parses a list with one song on each line. Throws a `UserError` when `text` has no song or exceeds a limit. */
 export function parseSetlistText(text: string): ParsedSetlist {
   const groups = groupLinesByHeading(removeExportComments(splitLines(text)));
   const unmarkedTexts = removeListMarkers(groups.map(({ lines }) => lines.map((line) => line.text.trim())));
-  const sections = groups
-    .map(({ name, lines }, index) => ({ name, songs: parseSongs(lines, unmarkedTexts[index] ?? []) }))
-    .filter((section) => section.name !== null || section.songs.length > 0);
+  const sections = applyLegend(
+    groups.map(({ name, lines }, index) => ({ name, songs: parseSongs(lines, unmarkedTexts[index] ?? []) })),
+  ).filter((section) => section.name !== null || section.songs.length > 0);
   if (sections.every((section) => section.songs.length === 0))
     throw new UserError('There are no song titles here. Put one song on each line.');
   return { sections };

@@ -1,8 +1,8 @@
 interface Heading {
   /** Null for a break, which starts a section without naming it. */
   name: string | null;
-  /** The song that follows the name on the same line. */
-  songText?: string;
+  /** The songs that follow the name on the same line. */
+  songTexts?: string[];
 }
 
 /** Also bounds the backtracking of the patterns below. */
@@ -23,6 +23,11 @@ const USUAL_NAME = new RegExp(
 /** "Set 2: Acoustic". The same form after "Encore" is a song and its artist. */
 const DESCRIBED_SET = new RegExp(String.raw`^(?:${SET_NAME}) ?[:(–—-]`, 'i');
 const ENCORE_WITH_SONG = new RegExp(String.raw`^(${ENCORE_NAME}) ?:\s*(.+)$`, 'i');
+const SET_WITH_SONGS = new RegExp(String.raw`^(${SET_NAME}) ?:(.+)$`, 'i');
+/** A comma, or the arrow of a segue. */
+const SONG_SEPARATOR = /, | -?> /;
+/** Fewer parts can be a description: "Set 1: Friday, June 5, 9 PM". */
+const MIN_INLINE_SONG_COUNT = 4;
 const BREAK = new RegExp(
   String.raw`^(?:\d+[ -]?min(?:ute)?s? )?(?:(?:set ?)?break|intermission|interval|set ?list)(?: ?[(–—-]${TIMING})?$`,
   'i',
@@ -32,7 +37,7 @@ const BREAK = new RegExp(
 const DECORATIONS = [
   /^#{1,6} (.+?)[ #]*$/,
   /^[\p{Pd}=~─━═]+ ?([^\p{Pd}=~─━═ ].*?) ?[\p{Pd}=~─━═]{2,}$/u,
-  /^={2,} ?([^= ].*)$/,
+  /^(?:={2,}|-{3,}) ?([^=\- ].*)$/,
   /^[*_]{2,} ?([^*_]+?) ?[*_]{2,}$/,
   /^[[【] ?([^[\]【】]{2,}?) ?[\]】]$/,
   /^(?!\d+[.)])(.*[^:： ]) ?[:：]+$/,
@@ -45,8 +50,17 @@ function removeDecorations(text: string): string {
   return name ? removeDecorations(name) : text;
 }
 
+/** "Set 1: Misty, Caravan > Shout, Moonglow". */
+function parseInlineSet(line: string): Heading | null {
+  const [, name, listText = ''] = SET_WITH_SONGS.exec(line) ?? [];
+  const songTexts = listText.split(SONG_SEPARATOR);
+  return name && songTexts.length >= MIN_INLINE_SONG_COUNT ? { name, songTexts } : null;
+}
+
 /** Returns null when `line` is not a heading. A numbered or bulleted "Encore" is a song. */
 export function parseHeading(line: string): Heading | null {
+  const inlineSet = parseInlineSet(line);
+  if (inlineSet) return inlineSet;
   if (line.length > MAX_HEADING_LENGTH) return null;
   const text = removeDecorations(line);
   const bareText = SYMMETRIC_SYMBOLS.exec(text)?.[2] ?? text;
@@ -55,8 +69,8 @@ export function parseHeading(line: string): Heading | null {
   const usualName = USUAL_NAME.exec(bareText)?.[1];
   if (usualName) return { name: usualName };
 
-  const [, encoreName, songText] = ENCORE_WITH_SONG.exec(text) ?? [];
-  if (encoreName) return { name: encoreName, songText };
+  const [, encoreName, songText = ''] = ENCORE_WITH_SONG.exec(text) ?? [];
+  if (encoreName) return { name: encoreName, songTexts: [songText] };
 
   return text !== line || DESCRIBED_SET.test(text) ? { name: text } : null;
 }

@@ -27,10 +27,15 @@ const AMBIGUOUS_PREFIXES = [
   /^\(?([a-z]|[ivx]{2,6})[.)]\s/i,
 ];
 
+/** A song's start and optional end, in a tracklist or a running order: "[1:02:30]" or "9.15-9.20pm". */
+const TIMESTAMP = /^(?:[([]?\d{1,2}[:.]\d\d(?::\d\d)?(?: ?[ap]m)?[)\]]?(?: ?[-–] ?|\s+)){1,2}/i;
+
 const ROMAN_DIGIT_VALUES: Record<string, number> = { i: 1, v: 5, x: 10 };
 
 /** Allows for songs that were deleted from a list without renumbering it. */
 const MAX_NUMBERING_GAP = 3;
+/** Numbers that are all higher are catalog or hymn numbers. */
+const MAX_FIRST_NUMBER = 99;
 
 function removeBullets(text: string): string {
   return BULLET.test(text) ? removeBullets(text.replace(BULLET, '')) : text;
@@ -79,10 +84,11 @@ function isAscending(first: OptionalPrefix, second: OptionalPrefix, maxGap: numb
   return first.values.some((start) => second.values.some((end) => end > start && end - start <= maxGap));
 }
 
-/** True when most lines have a prefix and two adjacent prefixes are consecutive. */
+/** True when most lines have a prefix, one is at most `MAX_FIRST_NUMBER`, and two adjacent ones are consecutive. */
 function isNumberedList(prefixes: OptionalPrefix[]): boolean {
   return (
     prefixes.filter(Boolean).length > prefixes.length / 2 &&
+    prefixes.some((prefix) => prefix?.values.some((value) => value <= MAX_FIRST_NUMBER)) &&
     prefixes.some((prefix, index) => isAscending(prefix, prefixes[index + 1], 1))
   );
 }
@@ -104,10 +110,18 @@ function findNumbering(sections: OptionalPrefix[][]): Set<OptionalPrefix> {
   );
 }
 
-/** Removes the bullets, checkboxes and one number from the start of each line of each section. */
+/** A timestamp counts only where most lines have one, because "5:15" is also a title. */
+function removeTimestamps(sections: string[][]): string[][] {
+  const allLines = sections.flat();
+  const timestampCount = allLines.filter((line) => TIMESTAMP.test(line)).length;
+  if (timestampCount < 2 || timestampCount <= allLines.length / 2) return sections;
+  return sections.map((lines) => lines.map((line) => removeBullets(line.replace(TIMESTAMP, ''))));
+}
+
+/** Removes the bullets, checkboxes, a timestamp and one number from the start of each line of each section. */
 export function removeListMarkers(sections: string[][]): string[][] {
-  const parsedSections = sections.map((lines) =>
-    lines.map(removeBullets).map((text) => ({ text, prefix: readNumberPrefix(text) })),
+  const parsedSections = removeTimestamps(sections.map((lines) => lines.map(removeBullets))).map((lines) =>
+    lines.map((text) => ({ text, prefix: readNumberPrefix(text) })),
   );
   const numbering = findNumbering(parsedSections.map((lines) => lines.map((line) => line.prefix)));
   return parsedSections.map((lines) =>

@@ -12,6 +12,8 @@ export interface ParsedSong {
 const TRAILING_DURATIONS = [
   /[([（] ?~?([\d:：]+[:：]\d\d|\d+ ?min(?:ute)?s?|\d+m ?\d\ds?)\.? ?[)\]）]$/i,
   /[\s\p{Pd},|]~?(\d[\d:]*:\d\d|\d+ ?mins?|\d+m ?\d\ds)$/iu,
+  // A remark after the duration is dropped: "3:45 (slow intro)".
+  /\s(\d\d?:\d\d) \([^()]*\)[ ?!]*$/,
 ];
 
 /** "(key of 8A)", "(in G)", "(F#m)", "[Bb]" and "- Am". */
@@ -37,6 +39,10 @@ const EMPHASIZED_TEXT = /^[*_]{1,2}([^*_]+)[*_]{1,2}$/;
 /** Removes the quotes or Markdown emphasis around a whole name. */
 export function unwrapName(text: string): string {
   return text.trim().replace(EMPHASIZED_TEXT, '$1').replace(QUOTED_TEXT, '$1').trim();
+}
+
+export function swapTitleAndArtist(song: ParsedSong): ParsedSong {
+  return song.artist === null ? song : { ...song, title: song.artist, artist: song.title };
 }
 
 /** Splits `text` at the first of `patterns` that matches after its start. */

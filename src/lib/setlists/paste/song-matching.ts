@@ -1,5 +1,5 @@
 import type { PasteInput } from './paste-form';
-import type { ParsedSong } from './song-line';
+import { type ParsedSong, swapTitleAndArtist } from './song-line';
 import { groupBy } from '../../collections';
 import { buildSong, keyField, type SongSummary } from '../../songs/song';
 import { normalizeText } from '../../text';
@@ -26,8 +26,7 @@ export function listPastedLines({
 }: Pick<PasteInput, 'list' | 'isArtistFirst'>): PastedLine[] {
   return list.sections.flatMap((section, sectionIndex) =>
     section.songs.map((song, songIndex) => ({
-      ...song,
-      ...(isArtistFirst && song.artist !== null && { title: song.artist, artist: song.title }),
+      ...(isArtistFirst ? swapTitleAndArtist(song) : song),
       id: `${sectionIndex}-${songIndex}`,
       sectionIndex,
       isFirstInSection: songIndex === 0,

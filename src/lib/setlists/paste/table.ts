@@ -10,6 +10,8 @@ export interface TableColumns extends Record<'title' | 'artist' | 'duration' | '
 }
 
 const DELIMITERS = ['\t', '|', ';', ','];
+/** "Key (live)", "Artist Name(s)" and "G (capo 2)". */
+const TRAILING_REMARK = / ?\([^()]*\)$/;
 const QUOTED_CELL = /(^|[\t,;])("(?:[^"]|""){1,400}")(?=[\t,;]|$)/gm;
 
 /** A spreadsheet quotes a cell that contains a line break or a tab. This replaces those with a space. */
@@ -31,12 +33,14 @@ export function parseTableHeader(line: string): TableColumns | null {
   const delimiter = DELIMITERS.find((character) => line.includes(character));
   if (!delimiter) return null;
   const cells = splitCells(line, delimiter);
-  const findColumn = (pattern: RegExp) => cells.findIndex((cell) => pattern.test(cell));
+  const findColumn = (pattern: RegExp) =>
+    cells.findIndex((cell) => pattern.test(cell.replace(TRAILING_REMARK, '')));
   const indexes = {
-    number: findColumn(/^(?:#|no\.)$/i),
-    title: findColumn(/^(?:(?:song |track )?(?:title|name)|songs?|track|tune)$/i),
+    number: findColumn(/^(?:#|no\.|order|id)$/i),
+    title: findColumn(/^(?:(?:song[ _]|track[ _])?(?:title|name)|songs?|track|tune)$/i),
     artist: findColumn(/^(?:(?:original )?artists?(?: name)?|band|by|composer|performer)$/i),
-    duration: findColumn(/^(?:duration|length|time|minutes)$/i),
+    // A remark such as "(ms)" names a unit that `parseDurationSeconds` does not read.
+    duration: cells.findIndex((cell) => /^(?:duration|length|time|minutes)$/i.test(cell)),
     key: findColumn(/^key$/i),
   };
   if (Object.values(indexes).filter((index) => index >= 0).length < 2) return null;
@@ -47,7 +51,7 @@ export function parseTableHeader(line: string): TableColumns | null {
 
 export function parseTableRow(line: string, columns: TableColumns): ParsedSong {
   const cells = splitCells(line, columns.delimiter);
-  const key = cells[columns.key];
+  const key = cells[columns.key]?.replace(TRAILING_REMARK, '');
   return {
     title: cells[columns.title] ?? '',
     artist: cells[columns.artist] || null,
