@@ -29,17 +29,34 @@ describe('parseAmountCents', () => {
     ['1.250.000', 125_000_000],
     ['₹1,25,000', 12_500_000],
     [' 75 ', 7_500],
+    ['$1,250.00 USD', 125_000],
+    ['CHF 80', 8_000],
+    ['450 kr', 45_000],
+    ['１，２５０', 125_000],
+    ['\u200e$40.00\u200b', 4_000],
     ['10,000,000', MAX_AMOUNT_CENTS],
   ])('reads %j as %i cents', (text, expectedCents) => {
     expect(parseAmountCents(text)).toBe(expectedCents);
   });
 
-  test.each(['', '$', '.', 'abc', '-5', '1e3', '1.250', '0,500', '1,2,3', '12 34', '5$5', '10,000,000.01'])(
-    'rejects %j',
-    (text) => {
-      expect(parseAmountCents(text)).toBeNull();
-    },
-  );
+  test.each([
+    '',
+    '$',
+    '.',
+    'abc',
+    '-5',
+    '1e3',
+    '1.250',
+    '0,500',
+    '1,2,3',
+    '12 34',
+    '5$5',
+    '2k',
+    '5²',
+    '10,000,000.01',
+  ])('rejects %j', (text) => {
+    expect(parseAmountCents(text)).toBeNull();
+  });
 
   test('reads back every amount that a field displays', () => {
     fc.assert(

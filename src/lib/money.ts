@@ -1,7 +1,13 @@
 export const MAX_AMOUNT_CENTS = 1_000_000_000;
 export const FULL_SHARE_BASIS_POINTS = 10_000;
 
-const CURRENCY_SYMBOL = /^(?:[A-Z]{1,2})?\p{Sc}\s*|\s*\p{Sc}$/u;
+/** A regular expression's source, for a symbol or a code: "$", "CA$", "USD" or "kr". */
+export const CURRENCY_PATTERN = String.raw`(?:(?:\b[A-Z]{1,2})?\p{Sc}|USD|EUR|GBP|CAD|AUD|NZD|CHF|SEK|NOK|DKK|MXN|INR|JPY|ZAR|kr\.?)`;
+
+const OUTER_CURRENCY = new RegExp(`^${CURRENCY_PATTERN}|${CURRENCY_PATTERN}$`, 'giu');
+const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
+/** Invisible direction and zero-width marks, which text copied from a web page can contain. */
+const FORMAT_CHARACTERS = /\p{Cf}/gu;
 
 /**
  * Each pattern captures the whole units and the fraction. "1.250" matches none: it is 1,250 in
@@ -30,7 +36,10 @@ export function parseHundredths(text: string): number | null {
 }
 
 function parseUnboundedCents(text: string): number | null {
-  return parseHundredths(text.trim().replace(CURRENCY_SYMBOL, ''));
+  const plainText = text
+    .replace(FORMAT_CHARACTERS, '')
+    .replace(FULL_WIDTH_CHARACTERS, (characters) => characters.normalize('NFKC'));
+  return parseHundredths(plainText.trim().replace(OUTER_CURRENCY, ''));
 }
 
 /** Returns null for `text` that is empty, negative, not a number or above `MAX_AMOUNT_CENTS`. */

@@ -6,7 +6,7 @@ import { type ColumnMap, type FieldId, IMPORT_FIELDS } from './fields';
 const MAX_HEADER_LENGTH = 60;
 const UNIT_SUFFIX = / (in )?(usd|eur|gbp|cad|aud|ms|milliseconds|secs?|seconds|mins?|minutes|km|mi)$/;
 
-/** "StartTime", "start_time" and "Start time (local)" all give "start time". */
+/** "StartTime", "start_time", "Time of start" and "Start time (local)" all give "start time". */
 export function normalizeHeader(header: string): string {
   const words = header.slice(0, MAX_HEADER_LENGTH).replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2');
   return normalizeText(words)
@@ -14,7 +14,8 @@ export function normalizeHeader(header: string): string {
     .replace('%', ' %')
     .replace(/[^\p{L}\d%]+/gu, ' ')
     .trim()
-    .replace(UNIT_SUFFIX, '');
+    .replace(UNIT_SUFFIX, '')
+    .replace(/^(date|time|name|type) of (?:the )?(.+)$/, '$2 $1');
 }
 
 function hasFittingValues(fieldId: FieldId, columnIndex: number, sampleRows: CsvRow[]): boolean {
@@ -28,8 +29,23 @@ const HEADER_RULES: ((header: string, knownHeader: string) => boolean)[] = [
   (header, knownHeader) => header === knownHeader,
   // "Performance date". Short words such as "to" and "name" end too many unrelated headers.
   (header, knownHeader) =>
-    header.endsWith(` ${knownHeader}`) && !/^(in|out|to|by|from|name|time|type|rate|day)$/.test(knownHeader),
+    header.endsWith(` ${knownHeader}`) &&
+    !/^(in|out|to|by|from|name|time|type|rate|day|source|location)$/.test(knownHeader),
 ];
+
+/** Leaves out a column whose money another matched column already holds, so that none counts twice. */
+function removeOverlappingColumn(columns: ColumnMap, headers: string[]): ColumnMap {
+  const { amount, moneyIn, moneyOut } = columns;
+  if (amount === undefined || moneyIn === undefined) return columns;
+  const [amountHeader = '', moneyInHeader = '', moneyOutHeader = ''] = [amount, moneyIn, moneyOut].map(
+    (index) => headers[index ?? -1],
+  );
+  const isAdvancePayment = moneyInHeader.endsWith('deposit') && !moneyOutHeader.includes('withdrawal');
+  if (isAdvancePayment) return assignColumn(columns, moneyIn, null);
+
+  const isNetAmount = amountHeader === 'total' || (moneyOut !== undefined && amountHeader.endsWith('amount'));
+  return isNetAmount ? assignColumn(columns, amount, null) : columns;
+}
 
 /** Gives each of `fieldIds` the best column that is still free. Exact headers are assigned first. */
 export function matchColumns(fieldIds: FieldId[], headerCells: string[], sampleRows: CsvRow[]): ColumnMap {
@@ -50,7 +66,7 @@ export function matchColumns(fieldIds: FieldId[], headerCells: string[], sampleR
       freeHeaders[columnIndex] = '';
     }
   }
-  return columns;
+  return removeOverlappingColumn(columns, headerCells.map(normalizeHeader));
 }
 
 export function findColumnField(columns: ColumnMap, columnIndex: number): FieldId | undefined {

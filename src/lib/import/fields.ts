@@ -18,12 +18,12 @@ function defineField(label: string, headers: string, valuePattern?: RegExp): Imp
 export const IMPORT_FIELDS = {
   date: defineField(
     'Date',
-    'date, transaction date, gig date, event date, show date, start date, date time, datetime, when, day, start, starts, timestamp',
+    'date, transaction date, gig date, event date, show date, start date, date time, datetime, when, day, start, starts',
     DIGIT,
   ),
   notes: defineField(
     'Notes',
-    'notes, note, comments, comment, memo, purpose, details, remarks, description, item',
+    'notes, note, comments, comment, memo, purpose, reason, details, remarks, description, item',
   ),
   status: defineField('Status', 'status, booking status, stage'),
 
@@ -31,7 +31,10 @@ export const IMPORT_FIELDS = {
     'Venue',
     'venue, venue name, name, where, place, club, room, company, organization, location',
   ),
-  address: defineField('Address', 'address, street address, venue address, street, address 1, location'),
+  address: defineField(
+    'Address',
+    'address, street address, venue address, street, address 1, location, venue location',
+  ),
   city: defineField('City', 'city, town, city state'),
   region: defineField('State', 'state, province, region, county'),
   postalCode: defineField('ZIP code', 'zip, zip code, zipcode, postcode, postal code'),
@@ -60,12 +63,16 @@ export const IMPORT_FIELDS = {
     'email, e mail, email address, e mail address, contact email, mail, email 1, e mail 1 value',
   ),
 
-  bookingVenue: defineField('Venue', 'gig venue, venue, venue name, where, place, club, room, location'),
+  bookingVenue: defineField(
+    'Venue',
+    'gig venue, venue, venue name, where, place, club, room, location, gig location, event location',
+  ),
   bookingTitle: defineField(
     'Title',
     'gig title, title, event, event name, gig, gig name, show, subject, name',
   ),
-  clientName: defineField('Client', 'client, client name, customer, bill to, promoter'),
+  clientName: defineField('Client', 'client, client name, customer, bill to, promoter, organizer, organiser'),
+  isCancelled: defineField('Cancelled', 'cancelled, canceled'),
   startTime: defineField(
     'Start',
     'start, start time, from, time, times, showtime, show time, set time, starts, begin',
@@ -97,30 +104,49 @@ export const IMPORT_FIELDS = {
   lineup: defineField('Solo, duo or band', 'lineup, line up, format, solo band, type'),
   bandName: defineField('Band', 'band, band name, act, group'),
   tips: defineField('Tips', 'tips, tip, gratuity, tip jar', AMOUNT),
+  // Not "Cost": in a list of gigs, that is the price of a ticket.
+  bookingExpenses: defineField('Expenses', 'expenses, expense, costs, spent, money out, paid out', AMOUNT),
   distance: defineField(
     'Distance',
     'miles, mileage, miles driven, distance, km, kilometers, kilometres',
     DIGIT,
   ),
 
-  amount: defineField('Amount', 'amount, total, value, sum, gross, price, payment, fee, pay', AMOUNT),
+  startOdometer: defineField(
+    'Start odometer',
+    'start odometer, starting odometer, odometer start, start mileage, starting mileage, start miles',
+    DIGIT,
+  ),
+  endOdometer: defineField(
+    'End odometer',
+    'end odometer, ending odometer, odometer end, end mileage, ending mileage, end miles',
+    DIGIT,
+  ),
+
+  amount: defineField(
+    'Amount',
+    'amount, pay, net sales, gross sales, total, value, sum, gross, price, payment, fee',
+    AMOUNT,
+  ),
   moneyIn: defineField(
     'Money in',
-    'income, money in, in, credit, credit amount, revenue, earnings, paid in, deposits',
+    'income, money in, in, credit, credit amount, revenue, earnings, paid in, deposits, deposit',
     AMOUNT,
   ),
   moneyOut: defineField(
     'Expenses',
-    'expense, expenses, money out, out, debit, debit amount, cost, costs, spent, paid out, withdrawals',
+    'expense, expenses, money out, out, debit, debit amount, cost, costs, spent, paid out, withdrawals, withdrawal',
     AMOUNT,
   ),
   entryType: defineField('Type', 'type, kind, transaction type, income expense, in out', LETTER),
   category: defineField('Category', 'category, expense category, expense type'),
   vendor: defineField(
     'Vendor or payer',
-    'vendor, merchant, payee, payer, name, store, paid to, supplier, source, who, description, item',
+    'vendor, vendor name, merchant, merchant name, payee, payee name, payer, counterparty, partner name, sender receiver name, expense name, name, store, paid to, supplier, source, who, description, item',
   ),
-  destination: defineField('Destination', 'destination, to, end location'),
+  destination: defineField('Destination', 'destination, to, end location, arrival address'),
+  sender: defineField('Sender', 'sender, from'),
+  recipient: defineField('Recipient', 'recipient, to'),
   isRoundTrip: defineField('Round trip', 'round trip'),
   bookingDate: defineField('Gig date', 'gig date'),
   linkedTitle: defineField('Gig title', 'gig title'),
@@ -138,7 +164,7 @@ export const IMPORT_FIELDS = {
     'Length',
     'duration, length, time, total time, run time, runtime, minutes, seconds, milliseconds',
   ),
-  genre: defineField('Genre', 'genre, genres, style'),
+  genre: defineField('Genre', 'genre, genres, genre primary, style'),
   tempo: defineField('Tempo', 'bpm, tempo', DIGIT),
   tuning: defineField('Tuning', 'tuning'),
   lyrics: defineField('Lyrics', 'lyrics, chords, words'),

@@ -123,14 +123,31 @@ export class RowReader {
       : amountCents;
   }
 
-  /** The unit is the one that the cell or its header names, else the user's. */
+  /** The unit is the one that the cell or the header of `fieldId` names, else the user's. */
+  private convertDistanceToMiles(fieldId: FieldId, distance: number): number {
+    const unitText = `${this.getValue(fieldId)} ${getHeader(this.sheet, fieldId)}`;
+    return convertToMiles(
+      distance,
+      classifyText(unitText, DISTANCE_UNIT_PATTERNS) ?? this.sheet.distanceUnit,
+    );
+  }
+
+  private readOdometerMiles(): number {
+    const parseReading = (text: string) => this.parseNumberText(text);
+    const startHundredths = this.readParsed('startOdometer', parseReading, 'isn’t a number.');
+    const endHundredths = this.readParsed('endOdometer', parseReading, 'isn’t a number.');
+    if (startHundredths === null || endHundredths === null) return 0;
+    const distance = parseDistance(String((endHundredths - startHundredths) / 100));
+    if (distance === null) this.rejectValue('endOdometer', 'isn’t 0 to 10,000 above the start.');
+    return this.convertDistanceToMiles('endOdometer', distance);
+  }
+
   readDistanceMiles(): number {
     const text = this.getValue('distance');
-    if (text === '') return 0;
+    if (text === '') return this.readOdometerMiles();
     const hundredths = this.parseNumberText(text.replace(/km|mi(les)?/i, ''));
     const distance = hundredths === null ? null : parseDistance(String(hundredths / 100));
     if (distance === null) this.rejectValue('distance', 'isn’t a number from 0 to 10,000.');
-    const unit = classifyText(`${text} ${getHeader(this.sheet, 'distance')}`, DISTANCE_UNIT_PATTERNS);
-    return convertToMiles(distance, unit ?? this.sheet.distanceUnit);
+    return this.convertDistanceToMiles('distance', distance);
   }
 }

@@ -1,6 +1,6 @@
 import { UserError } from '../errors';
 import { getCellText } from './cells';
-import { findColumnField, matchColumns, normalizeHeader } from './column-matching';
+import { assignColumn, findColumnField, matchColumns, normalizeHeader } from './column-matching';
 import {
   assertRowCount,
   type CsvRow,
@@ -11,8 +11,9 @@ import {
   SAMPLE_ROW_COUNT,
 } from './csv-file';
 import { type ColumnMap, type FieldId, IMPORT_FIELDS } from './fields';
-import { FIELD_IDS_BY_KIND, type ImportKind } from './kinds';
-import type { Answers } from './questions';
+import { FIELD_IDS_BY_KIND, type ImportKind, listMissingFields } from './kinds';
+import { type Answers, QUESTION_OPTIONS } from './questions';
+import { parseDate } from './values/dates';
 
 /** A file, and the user's choices about how to read it. */
 export interface ImportSetup {
@@ -23,7 +24,7 @@ export interface ImportSetup {
   rows: CsvRow[];
   /** The index in `rows` at which the table starts. */
   headerIndex: number;
-  /** False when the user says that the table's first row is data. */
+  /** False when the table's first row is data. */
   hasHeader: boolean;
   columns: ColumnMap;
   answers: Answers;
@@ -36,7 +37,7 @@ const OWN_EXPORTS: { kind: ImportKind; headers: string[] }[] = [
 ];
 
 /** In our gigs export, these columns are sums of the rows that the other two exports hold. */
-const SUMMED_FIELD_IDS: FieldId[] = ['tips', 'moneyOut', 'distance'];
+const SUMMED_FIELD_IDS: FieldId[] = ['tips', 'bookingExpenses', 'distance'];
 
 /** In a file of one column, a title row looks like any other. */
 const MAX_LIST_TITLE_ROWS = 2;
@@ -80,6 +81,20 @@ function chooseDelimiter(text: string, kind: ImportKind): string {
   return trials[0]?.delimiter ?? ',';
 }
 
+/** A plain number is not counted, because it can be an amount or an id. */
+function isDateCell(cell: string): boolean {
+  if (!Number.isNaN(Number(cell))) return false;
+  return QUESTION_OPTIONS.dateOrder.some((order) => parseDate(cell, () => order) !== null);
+}
+
+/** Money apps name their date column "Time" or "Created", so its values identify it. */
+function addDateColumn(columns: ColumnMap, dataRows: CsvRow[]): ColumnMap {
+  const columnIndex = dataRows[0]?.cells.findIndex(isDateCell) ?? -1;
+  return columns.date === undefined && columnIndex >= 0
+    ? assignColumn(columns, columnIndex, 'date')
+    : columns;
+}
+
 /** Throws a `UserError` for a file that cannot be read. One of our own exports overrides `chosenKind`. */
 export async function createImportSetup(
   chosenKind: ImportKind,
@@ -100,15 +115,19 @@ export async function createImportSetup(
   const fieldIds = FIELD_IDS_BY_KIND[kind].filter(
     (fieldId) => ownExport?.kind !== 'gigs' || !SUMMED_FIELD_IDS.includes(fieldId),
   );
-  const columns = matchColumns(fieldIds, headerCells, sampleRows.slice(headerIndex + 1));
+  const dataRows = sampleRows.slice(headerIndex + 1);
+  const matchedColumns = matchColumns(fieldIds, headerCells, dataRows);
+  // Some banks export no header. Their first row has a date, which a header row does not.
+  const hasHeader = listMissingFields(kind, matchedColumns).length === 0 || !headerCells.some(isDateCell);
+  const columns = hasHeader ? matchedColumns : {};
   return {
     fileName,
     kind,
     isOwnExport: ownExport !== undefined,
     rows,
     headerIndex,
-    hasHeader: true,
-    columns,
+    hasHeader,
+    columns: kind === 'money' ? addDateColumn(columns, dataRows) : columns,
     answers: {},
   };
 }

@@ -16,6 +16,7 @@ const NUMBER_FIELD_IDS: FieldId[] = [
   'amount',
   'moneyIn',
   'moneyOut',
+  'bookingExpenses',
   'tips',
   'pay',
   'received',

@@ -74,6 +74,45 @@ describe('layout', () => {
     expect(columns).toMatchObject({ method: 2, pay: 3 });
   });
 
+  test('does not take the timestamp of a form response as the date', async () => {
+    expect(
+      await previewRows(
+        context,
+        'gigs',
+        'Timestamp,Date of gig,Venue\n2024-01-02 10:15:00,2024-03-15,Harbor Hall',
+      ),
+    ).toMatchObject([{ date: '2024-03-15' }]);
+  });
+
+  test('does not take a ticket’s cost as the expenses of a gig', async () => {
+    expect(await readValues(context, 'gigs', 'Date,Venue,Cost\n2024-03-15,Harbor Hall,$10')).toMatchObject([
+      { entries: [] },
+    ]);
+  });
+
+  test('does not take the location of a card terminal as the venue', async () => {
+    expect(
+      await readValues(context, 'money', 'Date,Income,Terminal Location\n2024-03-15,40,Online'),
+    ).toMatchObject([{ venueName: '' }]);
+  });
+
+  test('reads a Cancelled column', async () => {
+    expect(
+      await readValues(
+        context,
+        'gigs',
+        'Date,Venue,Cancelled\n2024-03-15,Harbor Hall,1\n2024-03-16,Harbor Hall,',
+      ),
+    ).toMatchObject([{ booking: { status: 'cancelled' } }, { booking: { status: 'completed' } }]);
+  });
+
+  test('keeps the first row of a file without a header as data', async () => {
+    expect(await buildImportSetup('money', '15/03/2024,Deposit,300\n16/03/2024,Strings,-12')).toMatchObject({
+      hasHeader: false,
+      headerIndex: 0,
+    });
+  });
+
   test('reads N/A as an empty cell', async () => {
     expect(
       await readValues(context, 'gigs', 'Date,Venue,Start,Pay,Notes\n2024-03-15,Harbor Hall,N/A,n/a,N/A'),
@@ -108,6 +147,102 @@ describe('layout', () => {
       { rowNumber: 4, status: 'rejected', reason: expect.stringContaining(reason) },
       { rowNumber: 5, status: 'added' },
     ]);
+  });
+});
+
+describe('statements and logs', () => {
+  /** A money file of one dated row, with `cells` under the extra columns `headers`. */
+  function buildRowCsv(headers: string, cells: string): string {
+    return `Date,${headers}\n2024-03-15,${cells}`;
+  }
+
+  function readRowValues(headers: string, cells: string) {
+    return readValues(context, 'money', buildRowCsv(headers, cells), { positiveAmounts: 'income' });
+  }
+
+  test.each([
+    ['Amount,Withdrawals,Deposits', '-40,40,', [4_000]],
+    ['Withdrawal,Deposit', ',300', [30_000]],
+    ['Amount,Deposit', '300,100', [30_000]],
+    ['Income,Tips,Total', '300,20,320', [30_000, 2_000]],
+    ['Pay,Tips,Total', '300,20,320', [30_000, 2_000]],
+    ['Gross Sales,Net Sales,Tip,Total Collected', '30,25,5,30', [2_500, 500]],
+  ])('counts the money under %s once', async (headers, cells, amountsCents) => {
+    expect(await readRowValues(headers, cells)).toMatchObject([
+      { entries: amountsCents.map((amountCents) => ({ amountCents })) },
+    ]);
+  });
+
+  test.each([
+    ['Type', 'Instant Transfer'],
+    ['Type', 'General Withdrawal'],
+    ['Type', 'Add Funds'],
+    ['Type', 'Credit Card Payment'],
+    ['Status', 'TRANSFER SENT'],
+    ['Category', 'Credit Card Payment'],
+    ['Description', 'ONLINE PAYMENT - THANK YOU'],
+    ['Description,Category', 'HARBOR BANK PYMT,Payment/Credit'],
+  ])('rejects a row whose %s is %s as a transfer', async (headers, cells) => {
+    expect(
+      await previewRows(context, 'money', buildRowCsv(`${headers},Amount`, `${cells},-50`)),
+    ).toMatchObject([{ status: 'rejected', reason: expect.stringContaining('your own accounts') }]);
+  });
+
+  test.each(['Transfer', 'Cash in'])('reads the type %s as income', async (type) => {
+    expect(await readRowValues('Type,Amount', `${type},300`)).toMatchObject([
+      { entries: [{ kind: 'income' }] },
+    ]);
+  });
+
+  test('rejects the type Transfer in a column that also has expenses', async () => {
+    const text = 'Date,Type,Amount\n2024-03-15,(*) Transfer,50\n2024-03-15,(-) Expense,20';
+
+    expect(await previewRows(context, 'money', text)).toMatchObject([
+      { status: 'rejected' },
+      { amountCents: -2_000 },
+    ]);
+  });
+
+  test('finds a date column with an unknown header by its values', async () => {
+    expect(await previewRows(context, 'money', 'Id,Created,Income\n45001,2024-03-15 13:12,25')).toMatchObject(
+      [{ date: '2024-03-15' }],
+    );
+  });
+
+  test('rejects a declined payment', async () => {
+    expect(await previewRows(context, 'money', buildRowCsv('Status,Amount', 'Declined,-50'))).toMatchObject([
+      { reason: 'Status “Declined” means that no money moved.' },
+    ]);
+  });
+
+  test.each([
+    ['Type,Amount', 'Return,25'],
+    ['Description,Category,Debit,Credit', 'Eastside Music,Payment/Credit,,25'],
+  ])('reads a refund under %s as a negative expense', async (headers, cells) => {
+    expect(await readRowValues(headers, cells)).toMatchObject([
+      { entries: [{ kind: 'expense', amountCents: -2_500 }] },
+    ]);
+  });
+
+  test.each(['Payment,Me,Jo,- $5', 'Payment,Jo,Me,+ $5', 'Charge,Jo,Me,- $5', 'Charge,Me,Jo,+ $5'])(
+    'names the other person of %s',
+    async (cells) => {
+      expect(
+        await readRowValues('Type,From,To,Amount,Funding Source,Destination', `${cells},Visa,`),
+      ).toMatchObject([{ entries: [{ vendor: 'Jo' }] }]);
+    },
+  );
+
+  test('takes a distance from two odometer readings', async () => {
+    expect(await readRowValues('Start mileage,End mileage', '8100,8142.5')).toMatchObject([
+      { entries: [{ distanceMiles: 42.5 }] },
+    ]);
+  });
+
+  test('rejects an odometer that runs backwards', async () => {
+    expect(
+      await previewRows(context, 'money', buildRowCsv('Start odometer,End odometer', '8100,8000')),
+    ).toMatchObject([{ reason: expect.stringContaining('above the start') }]);
   });
 });
 

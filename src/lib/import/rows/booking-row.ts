@@ -51,6 +51,7 @@ export interface BookingRow {
 }
 
 function readStatus(reader: RowReader, date: CalendarDate, today: CalendarDate): BookingStatus {
+  if (isYes(reader.getValue('isCancelled'))) return 'cancelled';
   const status = classifyText(reader.getValue('status'), STATUS_PATTERNS);
   if (status === 'cancelled' || (status === 'completed' && date === today)) return status;
   return date < today ? 'completed' : 'booked';
@@ -119,7 +120,7 @@ function readEntries(reader: RowReader, date: CalendarDate, venueName: string): 
       kind: 'expense',
       date,
       category: 'other',
-      amountCents: Math.abs(reader.readSignedCents('moneyOut') ?? 0),
+      amountCents: Math.abs(reader.readSignedCents('bookingExpenses') ?? 0),
     },
     {
       kind: 'mileage',

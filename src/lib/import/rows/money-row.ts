@@ -1,3 +1,4 @@
+import { assertIncomeOrExpense, isRefund, readCounterparty } from './statement-row';
 import type { CalendarDate } from '../../calendar-date';
 import { sumBy } from '../../collections';
 import type { MoneyEntry } from '../../money-entry';
@@ -29,6 +30,9 @@ const TYPE_PATTERNS: Record<RowType, RegExp> = {
   income: /^((other )?income|in|money in|credit|revenue|deposit|earnings?)$/,
   expense: /^(expenses?|out|money out|debit|cost|purchase|withdrawal)$/,
 };
+
+/** "(-) Expense". */
+const SIGN_PREFIX = /^\([+-]\)/;
 
 /** What a row's amount becomes when the row names no gig to hold it. */
 const KINDS_BY_TYPE: Record<Exclude<RowType, 'mileage'>, CashKind> = {
@@ -73,7 +77,7 @@ interface SignConvention {
 
 function readType(reader: RowReader): RowType | null {
   return (
-    classifyText(reader.getValue('entryType'), TYPE_PATTERNS) ??
+    classifyText(reader.getValue('entryType').replace(SIGN_PREFIX, ''), TYPE_PATTERNS) ??
     classifyText(reader.getValue('category'), TYPE_PATTERNS)
   );
 }
@@ -131,6 +135,13 @@ function readAmount(reader: RowReader, type: RowType | null, signs: SignConventi
     : { kind, amountCents: signedCents };
 }
 
+/** Money that comes back from a purchase lowers the expenses, and is not income. */
+function applyRefund(reader: RowReader, cash: CashAmount): CashAmount {
+  return cash.kind === 'income' && isRefund(reader)
+    ? { kind: 'expense', amountCents: -cash.amountCents }
+    : cash;
+}
+
 function readCashEntry(
   reader: RowReader,
   date: CalendarDate,
@@ -145,7 +156,7 @@ function readCashEntry(
     date,
     amountCents,
     category: kind === 'expense' ? (category ?? 'other') : null,
-    vendor: reader.readName('vendor'),
+    vendor: reader.readName('vendor') || readCounterparty(reader, kind === 'expense' && amountCents > 0),
     note: joinParts([isCategoryUnknown && categoryText, reader.readNotes()]),
   };
 }
@@ -165,6 +176,7 @@ function readTrip(reader: RowReader, date: CalendarDate): EntryFields | null {
 
 function readMoneyRow(reader: RowReader, signs: SignConvention): MoneyRow {
   const date = reader.readDate('date') ?? reader.rejectMissing('date');
+  if (!reader.sheet.setup.isOwnExport) assertIncomeOrExpense(reader);
   const type = readType(reader);
   const amount = readAmount(reader, type, signs);
   const venueName = reader.readName('bookingVenue');
@@ -193,7 +205,7 @@ function readMoneyRow(reader: RowReader, signs: SignConvention): MoneyRow {
   const [firstEntry, ...otherEntries] = [
     ...amounts
       .filter(({ amountCents }) => amountCents !== 0)
-      .map((cash) => readCashEntry(reader, date, cash)),
+      .map((cash) => readCashEntry(reader, date, applyRefund(reader, cash))),
     readTrip(reader, date),
   ].filter((entry) => entry !== null);
   if (!firstEntry) return reader.rejectMissing(type === 'mileage' ? 'distance' : 'amount');

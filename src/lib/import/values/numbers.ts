@@ -1,9 +1,9 @@
-import { parseHundredths } from '../../money';
+import { CURRENCY_PATTERN, parseHundredths } from '../../money';
 import type { Answer } from '../questions';
 
 export type DecimalMark = Answer<'decimalMark'>;
 
-const CURRENCY = /(?:\b[A-Z]{1,2})?\p{Sc}|USD|EUR|GBP|CAD|AUD|NZD|CHF|SEK|NOK|DKK|MXN|INR|JPY|ZAR|kr\.?/giu;
+const CURRENCY = new RegExp(CURRENCY_PATTERN, 'giu');
 /** "-5", "5-" or "(5)". */
 const NEGATIVE = /^[-−–]\s*(.+)$|^(.+)-$|^\((.+)\)$/;
 /** One separator before three digits: "1.250" is 1250 in German and 1.25 in English. */
