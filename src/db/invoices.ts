@@ -19,6 +19,7 @@ import type { Page } from '@/lib/page';
 
 import { matchNotCancelled } from './booking-conditions';
 import type { Db } from './database';
+import { buildJsonObject, defineJsonSelection, readRecords } from './json-select';
 import { bookings } from './schema/bookings';
 import { invoiceNumbers, invoices } from './schema/invoices';
 import { bookingPayments, moneyEntries } from './schema/money';
@@ -37,19 +38,21 @@ function sumPayments(amountCents: SQLWrapper) {
 const receivedCents = sumPayments(bookingPayments.amountCents);
 const grossReceivedCents = sumPayments(sql`max(${bookingPayments.amountCents}, 0)`);
 
-const detailColumns = {
-  ...omitSearchText(getTableColumns(invoices)),
-  booking: {
-    date: bookings.date,
-    title: bookings.title,
-    status: bookings.status,
-    payCents: bookings.payCents,
-    venueName: venues.name,
-  },
-  receivedCents,
-  grossReceivedCents,
-  entryCents: sql<number>`coalesce(${moneyEntries.amountCents}, 0)`,
-};
+const detailSelection = defineJsonSelection(
+  buildJsonObject({
+    ...omitSearchText(getTableColumns(invoices)),
+    booking: buildJsonObject({
+      date: bookings.date,
+      title: bookings.title,
+      status: bookings.status,
+      payCents: bookings.payCents,
+      venueName: venues.name,
+    }),
+    receivedCents,
+    grossReceivedCents,
+    entryCents: sql<number>`coalesce(${moneyEntries.amountCents}, 0)`,
+  }),
+);
 
 export function matchInvoiceId(id: string): InvoiceCondition {
   return eq(invoices.id, id);
@@ -81,14 +84,14 @@ export function selectInvoiceDetails(
   page?: Page,
 ): Promise<InvoiceDetail[]> {
   const query = db
-    .select(detailColumns)
+    .select(detailSelection)
     .from(invoices)
     .innerJoin(bookings, eq(bookings.id, invoices.bookingId))
     .innerJoin(venues, eq(venues.id, bookings.venueId))
     .leftJoin(moneyEntries, eq(moneyEntries.id, invoices.entryId))
     .where(condition)
     .orderBy(desc(invoices.issueDate), desc(invoices.number));
-  return page ? query.limit(page.limit).offset(page.offset) : query;
+  return readRecords(page ? query.limit(page.limit).offset(page.offset) : query);
 }
 
 export async function countInvoices(db: Db): Promise<number> {
