@@ -1,37 +1,33 @@
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import type { Band } from '@/lib/band';
-import { groupBy } from '@/lib/collections';
 
 import type { Db } from './database';
+import { buildJsonArray, buildJsonObject, defineJsonSelection, readRecords } from './json-select';
 import { bandMembers, bands, people } from './schema/people';
 import { buildSearchText, omitSearchText } from './search-text';
 import { upsertRows } from './upsert';
 
-const bandColumns = omitSearchText(getTableColumns(bands));
+const memberJson = buildJsonObject({
+  personId: people.id,
+  personName: people.name,
+  shareBasisPoints: bandMembers.shareBasisPoints,
+});
+
+const bandSelection = defineJsonSelection(
+  buildJsonObject({
+    ...omitSearchText(getTableColumns(bands)),
+    members: buildJsonArray(
+      memberJson,
+      sql`from ${bandMembers} join ${people} on ${people.id} = ${bandMembers.personId} where ${bandMembers.bandId} = ${bands.id}`,
+      bandMembers.sortIndex,
+    ),
+  }),
+);
 
 /** Returns the bands that match `condition`, sorted by name, with their members. */
-export async function selectBands(db: Db, condition?: SQL): Promise<Band[]> {
-  const bandRows = await db.select(bandColumns).from(bands).where(condition).orderBy(bands.searchText);
-  const memberRows = await db
-    .select({
-      bandId: bandMembers.bandId,
-      member: {
-        personId: people.id,
-        personName: people.name,
-        shareBasisPoints: bandMembers.shareBasisPoints,
-      },
-    })
-    .from(bandMembers)
-    .innerJoin(bands, eq(bands.id, bandMembers.bandId))
-    .innerJoin(people, eq(people.id, bandMembers.personId))
-    .where(condition)
-    .orderBy(bandMembers.sortIndex);
-  const memberRowsByBandId = groupBy(memberRows, (row) => row.bandId);
-  return bandRows.map((band) => ({
-    ...band,
-    members: (memberRowsByBandId.get(band.id) ?? []).map((row) => row.member),
-  }));
+export function selectBands(db: Db, condition?: SQL): Promise<Band[]> {
+  return readRecords(db.select(bandSelection).from(bands).where(condition).orderBy(bands.searchText));
 }
 
 export async function selectBand(db: Db, id: string): Promise<Band | null> {
