@@ -32,13 +32,11 @@ export const notifier: Notifier = {
 Object.assign(globalThis, {
   printReminders() {
     console.table(
-      reminders
-        .getValue()
-        .map(({ firesAtMs, title, body }) => ({
-          firesAt: new Date(firesAtMs).toLocaleString(),
-          title,
-          body,
-        })),
+      reminders.getValue().map(({ firesAtMs, title, body }) => ({
+        firesAt: new Date(firesAtMs).toLocaleString(),
+        title,
+        body,
+      })),
     );
   },
   tapReminder(index: number) {

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import {
   createDatabaseIfMissing,
   DEVELOPMENT_DATABASE_URL,
+  getDatabaseName,
   replaceDatabaseName,
 } from '../../dev/server/database';
 import { runWithConnection } from '../../server/src/db/database';
@@ -16,6 +17,11 @@ export function generateTestDatabaseUrl(): string {
 export async function createTestDatabase(): Promise<string> {
   const databaseUrl = generateTestDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
+  // A test database needs no durability, and waiting for the disk slows tests that run in parallel.
+  await queryDatabase(
+    databaseUrl,
+    `ALTER DATABASE ${getDatabaseName(databaseUrl)} SET synchronous_commit = off`,
+  );
   return databaseUrl;
 }
 

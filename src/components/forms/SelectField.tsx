@@ -1,9 +1,9 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
-import type { MenuOption } from '../overlays/MenuSheet';
-import { showMenu } from '../overlays/prompts';
 import type { FieldProps } from './field-props';
 import { SelectBox } from './SelectBox';
+import type { MenuOption } from '../overlays/MenuSheet';
+import { showMenu } from '../overlays/prompts';
 
 interface SelectFieldProps<Values extends FieldValues, Input> extends FieldProps<Values, Input> {
   options: MenuOption<string>[];

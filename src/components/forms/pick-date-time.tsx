@@ -1,7 +1,7 @@
 import type { ServiceContext } from '@/services/context';
 
-import { showPrompt } from '../overlays/prompts';
 import { type DateTimeRequest, InlinePickerSheet } from './InlinePickerSheet';
+import { showPrompt } from '../overlays/prompts';
 
 /** Opens the platform's picker. Resolves with the value, "" when it was cleared, or null when dismissed. */
 export async function pickDateTime(
