@@ -212,11 +212,18 @@ describe('after the phone moves to another time zone', () => {
     return reloadBooking(context, booking);
   }
 
-  test('a booking at a venue without a zone starts at its wall-clock time there', async () => {
+  test('tomorrow’s booking at a venue without a zone starts at its wall-clock time there', async () => {
     const context = await createTestContext();
-    const booking = await addBooking(context, { date: '2027-06-19', startTime: '20:00' });
+    const booking = await addBooking(context, { date: '2027-06-12', startTime: '20:00' });
 
-    expect((await moveToChicago(context, booking)).startsAtMs).toBe(Date.parse('2027-06-19T20:00-05:00'));
+    expect((await moveToChicago(context, booking)).startsAtMs).toBe(Date.parse('2027-06-12T20:00-05:00'));
+  });
+
+  test('a later booking keeps the zone that it was booked in', async () => {
+    const context = await createTestContext();
+    const booking = await addBooking(context, { date: '2027-06-19' });
+
+    expect((await moveToChicago(context, booking)).timeZone).toBe('America/Los_Angeles');
   });
 
   test('a booking keeps the zone of its venue', async () => {
