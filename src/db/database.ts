@@ -22,9 +22,13 @@ export interface Database {
   addCommitListener(listener: (scope: CommitScope) => void): () => void;
 }
 
+/** Holds ten times a busy performer's records. SQLite's default of 2 MB makes every search read the file again. */
+const PAGE_CACHE_KIBIBYTES = 32_768;
+
 /** Migrates the database behind `connection` and returns the only way to query it. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection);
+  await connection.executeSql(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
 
   const mutex = new Mutex();
   const listeners = new Set<(scope: CommitScope) => void>();

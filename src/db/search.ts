@@ -89,9 +89,13 @@ function buildEntryTextQuery(textTerms: SearchTerm[]): SQL {
 function matchTerms(source: SearchSource, terms: SearchTerm[]): SQL | undefined {
   // The longest word comes first, because it rules out the most rows.
   const sortedTerms = [...terms].sort((first, second) => second.word.length - first.word.length);
-  if (source === 'entries' && listTextTerms(terms).length === terms.length)
-    return sql`${moneyEntries.searchText} in (${buildEntryTextQuery(sortedTerms)})`;
-  return and(...sortedTerms.map((term) => matchTerm(source, term)));
+  const textTerms = listTextTerms(sortedTerms);
+  if (source !== 'entries' || textTerms.length === 0)
+    return and(...sortedTerms.map((term) => matchTerm(source, term)));
+  return and(
+    sql`${moneyEntries.searchText} in (${buildEntryTextQuery(textTerms)})`,
+    ...terms.filter((term) => term.amountRange).map((term) => matchTerm(source, term)),
+  );
 }
 
 /** Dated records sort by date. The others sort by how early the terms occur, then by the shortest name. */
