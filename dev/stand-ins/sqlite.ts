@@ -6,6 +6,7 @@ import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { Sqlite } from '@/ports/sqlite';
 
 import { createSqlJsConnection } from './sql-js-connection';
+import { simulateFault } from './sqlite-fault';
 
 const DATABASE_KEY = 'database';
 
@@ -19,6 +20,7 @@ export async function createBrowserSqlite(store: UseStore): Promise<Sqlite> {
       return {
         ...connection,
         async executeSql(sql, parameters) {
+          await simulateFault();
           const rows = await connection.executeSql(sql, parameters);
           if (sql === 'COMMIT') await set(DATABASE_KEY, await connection.serializeDatabase(), store);
           return rows;

@@ -29,7 +29,11 @@ export function StateMessage({ icon, color = 'accent', title, message, action }:
           {message}
         </Text>
       </Column>
-      {action && <Button isCompact {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button isCompact {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
@@ -37,5 +41,6 @@ export function StateMessage({ icon, color = 'accent', title, message, action }:
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.xl, paddingHorizontal: spacing.screen },
   copy: { width: '100%', maxWidth: 320 },
+  action: { minWidth: 160, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import type { CalendarMonth } from '@/lib/calendar-date';
 import { formatDate } from '@/lib/date-format';
@@ -33,7 +34,7 @@ export function MonthSummaryCard({ lastMonth, selectedMonth, onSelectMonth }: Mo
       >
         <Row isWrapping justify="space-between" gap="xs">
           <Figure label={`You made in ${formatDate(month, 'month')}`} amountCents={madeCents} />
-          <Row gap="xs">
+          <Row gap="xs" style={styles.flows}>
             <Column align="flex-end">
               <Text variant="captionStrong" color="income">{`${formatAmount(incomeCents)} in`}</Text>
               <Text variant="captionStrong" color="expense">{`${formatAmount(costCents)} out`}</Text>
@@ -60,3 +61,7 @@ export function MonthSummaryCard({ lastMonth, selectedMonth, onSelectMonth }: Mo
     </QueryContent>
   );
 }
+
+const styles = StyleSheet.create({
+  flows: { marginLeft: 'auto' },
+});
