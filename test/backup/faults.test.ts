@@ -27,7 +27,7 @@ beforeAll(async () => {
   server = await startTestServer();
   vi.spyOn(console, 'warn').mockImplementation(() => undefined);
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 
 /** Changes a record, a tax ID, a setting and the photo. */
 async function changeEverything(phone: TestContext, version: number) {

@@ -40,7 +40,7 @@ beforeAll(async () => {
   await runBackupQueue(newPhone);
   newPhone = await restartApp(newPhone);
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 
 describe('a fresh install restored from the recovery code alone', () => {
   test('has every record, setting and tax ID', async () => {

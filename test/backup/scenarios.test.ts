@@ -36,7 +36,7 @@ let recoveryCode: string;
 beforeAll(async () => {
   server = await startTestServer({ PHOTO_QUOTA_BYTES: 1024 ** 2 });
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 
 beforeEach(async () => {
   firstPhone = await createTestContext({ serverUrl: server.url });

@@ -78,12 +78,12 @@ function buildRestoreState(
   taps: string[],
   alterBackup?: (otherPhone: TestContext) => unknown,
 ): ScreenState {
-  async function prepare(page: Page) {
+  async function openRestoreState(page: Page) {
     await findOtherBackup(page, alterBackup);
     await tapControls(page, ...taps);
     await page.waitForTimeout(1_500);
   }
-  return { name, path: '/backup/restore', dataSetName: 'fresh', prepare };
+  return { name, path: '/backup/restore', dataSetName: 'fresh', prepare: openRestoreState };
 }
 
 const ONLINE_STATES: ScreenState[] = [

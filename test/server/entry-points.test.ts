@@ -48,7 +48,7 @@ describe('the production server', () => {
 
   test('allows no cross-origin request', async () => {
     const server = await startTestServer();
-    onTestFinished(server.stop);
+    onTestFinished(server.stopServer);
 
     expect(await fetchAllowedOrigin(server.url)).toBeNull();
   });
@@ -64,7 +64,7 @@ describe('the development server', () => {
       'dev/server/index.ts',
     );
     return async () => {
-      await server.stop();
+      await server.stopServer();
       await dropDatabase(databaseUrl);
     };
   });
@@ -92,7 +92,7 @@ describe('the development server', () => {
   test('generates weather without FORECAST_URL', async () => {
     const query = { lat: '30', lng: '-97', at: new Date(Date.now() + DAY_MS).toISOString() };
 
-    const { body } = await readResult(new TestClient(server.url).get('/weather', query));
+    const { body } = await readResult(new TestClient(server.url).sendGet('/weather', query));
 
     expect(body).toEqual({ tempF: expect.any(Number), rainChance: expect.any(Number) });
   });

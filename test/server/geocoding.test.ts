@@ -10,7 +10,7 @@ let client: TestClient;
 beforeAll(async () => {
   const server = await startRegionServer();
   client = new TestClient(server.url);
-  return server.stop;
+  return server.stopServer;
 });
 
 test('returns the point, address, precision and time zone', async () => {

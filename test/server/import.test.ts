@@ -19,7 +19,7 @@ let client: TestClient;
 async function startServer() {
   server = await startRegionServer();
   client = new TestClient(server.url);
-  return server.stop;
+  return server.stopServer;
 }
 
 function getDataPath(fileName: string): string {

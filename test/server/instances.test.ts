@@ -22,13 +22,13 @@ beforeEach(async (context) => {
 /** Starts another instance on the same database, and returns a client for it. */
 async function connectToNewInstance(token?: string): Promise<TestClient> {
   const instance = await startServerInstance(databaseUrl);
-  onTestFinished(instance.stop);
+  onTestFinished(instance.stopServer);
   return new TestClient(instance.url, token);
 }
 
 async function startProcess() {
   const server = await startServerProcess({ DATABASE_URL: databaseUrl });
-  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  onTestFinished(async () => void (await server.stopServer('SIGKILL')));
   return server;
 }
 
@@ -60,7 +60,7 @@ test('serves the previous snapshot after the server is killed in mid-upload', as
   const findLaterChunks = () => queryDatabase(databaseUrl, 'SELECT FROM blob_chunks WHERE offset_bytes > 0');
   await expect.poll(findLaterChunks, POLL_OPTIONS).not.toHaveLength(0);
 
-  await server.stop('SIGKILL');
+  await server.stopServer('SIGKILL');
 
   const restarted = await connectToNewInstance(client.token);
   expect(await restarted.listSnapshots()).toEqual([previous]);
@@ -72,7 +72,7 @@ test('finishes an upload in progress on SIGTERM, then exits with status 0', asyn
   const upload = new TestClient(server.url).openSnapshotUpload(5);
   await waitForOpenUploads(databaseUrl, 1);
 
-  const exit = server.stop('SIGTERM');
+  const exit = server.stopServer('SIGTERM');
   await expect.poll(() => server.outputLines.join(), POLL_OPTIONS).toContain('shutting down');
   upload.request.end('books');
 
@@ -120,9 +120,9 @@ test('fails /health while the database refuses connections, and then recovers', 
     'SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
     [databaseName],
   );
-  const duringOutage = await readResult(client.get('/health'));
+  const duringOutage = await readResult(client.sendGet('/health'));
   await queryDatabase(adminUrl, `ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS true`);
 
   expect(duringOutage).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
-  expect(await readResult(client.get('/health'))).toEqual({ status: 200, body: { status: 'ok' } });
+  expect(await readResult(client.sendGet('/health'))).toEqual({ status: 200, body: { status: 'ok' } });
 });

@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 async function startInstance(overrides: Partial<Settings>): Promise<string> {
   const instance = await startServerInstance(databaseUrl, overrides);
-  onTestFinished(instance.stop);
+  onTestFinished(instance.stopServer);
   return instance.url;
 }
 
@@ -127,7 +127,7 @@ describe('concurrent uploads', () => {
 describe('storage for all tokens', () => {
   async function startFullServer() {
     const server = await startTestServer({ MAX_STORAGE_BYTES: 5 });
-    onTestFinished(server.stop);
+    onTestFinished(server.stopServer);
     const owner = new TestClient(server.url);
     await owner.appendSnapshot('books');
     return { owner, other: new TestClient(server.url) };
@@ -163,9 +163,9 @@ describe('one address', () => {
 
   test('has one request limit for all its tokens and routes', async () => {
     const url = await startInstance({ MAX_REQUESTS_PER_MINUTE: 1 });
-    await new TestClient(url).get('/backup/photos');
+    await new TestClient(url).sendGet('/backup/photos');
 
-    expect(await readResult(new TestClient(url).get('/backup/latest'))).toEqual(
+    expect(await readResult(new TestClient(url).sendGet('/backup/latest'))).toEqual(
       buildRefusal(429, 'rate_limited', 1),
     );
   });

@@ -13,7 +13,7 @@ let context: TestContext;
 beforeAll(async () => {
   const server = await startRegionServer();
   context = await createTestContext({ serverUrl: server.url });
-  return server.stop;
+  return server.stopServer;
 });
 
 test('the client reads the match of an address', async () => {

@@ -22,7 +22,7 @@ export class OpenMeteoMock {
   private readonly app = fastify({ forceCloseConnections: true });
 
   /** Returns the value for FORECAST_URL. */
-  start(): Promise<string> {
+  startServer(): Promise<string> {
     this.app.get<{ Querystring: Record<string, string> }>('/v1/forecast', async ({ query }, reply) => {
       this.requests.push({ ...query });
       if (this.failure) return reply.code(this.failure.statusCode).send(this.failure.body);
@@ -48,7 +48,7 @@ export class OpenMeteoMock {
     this.failure = undefined;
   }
 
-  async stop(): Promise<void> {
+  async stopServer(): Promise<void> {
     await this.app.close();
   }
 }

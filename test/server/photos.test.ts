@@ -10,7 +10,7 @@ let client: TestClient;
 
 beforeAll(async () => {
   server = await startTestServer();
-  return server.stop;
+  return server.stopServer;
 });
 beforeEach(async () => {
   client = new TestClient(server.url);
@@ -30,7 +30,7 @@ test('replaces a photo with the same id', async () => {
 test('deletes a photo at once when no snapshot can refer to it', async () => {
   await client.delete(PHOTO_PATH);
 
-  expect(await readResult(client.get(PHOTO_PATH))).toMatchObject({
+  expect(await readResult(client.sendGet(PHOTO_PATH))).toMatchObject({
     status: 404,
     body: { code: 'photo_not_found' },
   });
@@ -60,7 +60,7 @@ test('discards a deleted photo with the last snapshot from before its deletion',
 
   for (const body of ['1', '2', '3', '4', '5']) await client.appendSnapshot(body);
 
-  expect((await client.get(PHOTO_PATH)).status).toBe(404);
+  expect((await client.sendGet(PHOTO_PATH)).status).toBe(404);
 });
 
 test('lists a deleted photo that is uploaded again', async () => {

@@ -20,11 +20,11 @@ async function callEveryRoute(client: TestClient): Promise<void> {
   await client.geocode('77 Zanzibar Way, Austin');
   await client.getDriveTime(USER_LOCATION, { lat: lat + 0.004, lng });
   await client.getDriveTime(USER_LOCATION, { lat: 0, lng });
-  await client.get('/tiles/14/3743/6745');
-  await client.get('/weather', { lat: String(lat), lng: String(lng), at: new Date().toISOString() });
-  await client.get('/weather', { lat: String(lat), lng: 'Zanzibar' });
-  await client.get('/zanzibar', { token: TOKEN });
-  await client.get('/backup/photos/zanzibar%zz');
+  await client.sendGet('/tiles/14/3743/6745');
+  await client.sendGet('/weather', { lat: String(lat), lng: String(lng), at: new Date().toISOString() });
+  await client.sendGet('/weather', { lat: String(lat), lng: 'Zanzibar' });
+  await client.sendGet('/zanzibar', { token: TOKEN });
+  await client.sendGet('/backup/photos/zanzibar%zz');
 }
 
 beforeAll(async () => {
@@ -42,7 +42,7 @@ beforeAll(async () => {
   await queryDatabase(server.databaseUrl, 'DROP TABLE places, forecasts, blobs CASCADE');
   await callEveryRoute(client);
   requestLog = server.logLines.slice(startupLineCount).join('');
-  return server.stop;
+  return server.stopServer;
 });
 
 test.each([

@@ -23,7 +23,7 @@ export async function startRegionServer(): Promise<RegionServer> {
   const openMeteo = new OpenMeteoMock();
   const server = await startServerInstance(databaseUrl, {
     ROUTING_DATA_DIRECTORY: dataDirectory,
-    FORECAST_URL: await openMeteo.start(),
+    FORECAST_URL: await openMeteo.startServer(),
   });
 
   const austinPath = path.join(dataDirectory, 'austin.osm.pbf');
@@ -32,11 +32,11 @@ export async function startRegionServer(): Promise<RegionServer> {
   await writeOsmFile(roundRockPath, buildRoundRockElements());
   await importOsm({ databaseUrl, dataDirectory, filePaths: [austinPath, roundRockPath] });
 
-  async function stop(): Promise<void> {
-    await server.stop();
-    await openMeteo.stop();
+  async function stopServer(): Promise<void> {
+    await server.stopServer();
+    await openMeteo.stopServer();
     await dropDatabase(databaseUrl);
     await rm(dataDirectory, { recursive: true });
   }
-  return { ...server, dataDirectory, openMeteo, stop };
+  return { ...server, dataDirectory, openMeteo, stopServer };
 }

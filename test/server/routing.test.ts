@@ -15,7 +15,7 @@ let client: TestClient;
 beforeAll(async () => {
   server = await startRegionServer();
   client = new TestClient(server.url);
-  return server.stop;
+  return server.stopServer;
 });
 
 describe('GET /drive-time', () => {
@@ -59,7 +59,7 @@ describe('GET /drive-time', () => {
   test.each(['', ',', '30.2', '30.2,', '91,0', '0,181', 'north,west', '1,2,3'])(
     'refuses from=%j',
     async (from) => {
-      expect(await readResult(client.get('/drive-time', { from, to: '30.2,-97.7' }))).toEqual({
+      expect(await readResult(client.sendGet('/drive-time', { from, to: '30.2,-97.7' }))).toEqual({
         status: 400,
         body: { code: 'invalid_request', message: expect.stringContaining('from') },
       });
@@ -68,7 +68,7 @@ describe('GET /drive-time', () => {
 
   test('answers routing_unavailable without ROUTING_DATA_DIRECTORY', async () => {
     const instance = await startServerInstance(server.databaseUrl);
-    onTestFinished(instance.stop);
+    onTestFinished(instance.stopServer);
 
     const result = await new TestClient(instance.url).getDriveTime(blueHeron, pecan500);
 
@@ -78,7 +78,7 @@ describe('GET /drive-time', () => {
 
 describe('GET /tiles/:z/:x/:y', () => {
   async function fetchTile(path: string): Promise<VectorTile> {
-    return new VectorTile(new Pbf(await (await client.get(path)).arrayBuffer()));
+    return new VectorTile(new Pbf(await (await client.sendGet(path)).arrayBuffer()));
   }
 
   test('has the edges layer only', async () => {
@@ -92,10 +92,10 @@ describe('GET /tiles/:z/:x/:y', () => {
   });
 
   test('answers 204 where no street is imported', async () => {
-    expect((await client.get('/tiles/14/8000/5000')).status).toBe(204);
+    expect((await client.sendGet('/tiles/14/8000/5000')).status).toBe(204);
   });
 
   test.each(['6/14/26', '15/0/0', '7/128/0', '14/-1/0', '14/1.5/0'])('refuses %s', async (address) => {
-    expect((await client.get(`/tiles/${address}`)).status).toBe(400);
+    expect((await client.sendGet(`/tiles/${address}`)).status).toBe(400);
   });
 });

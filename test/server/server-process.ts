@@ -33,9 +33,9 @@ export async function startServerProcess(
     child.on('close', () => reject(new Error(`${entryPath} exited: ${outputLines.join('\n')}`)));
   });
 
-  function stop(signal: NodeJS.Signals = 'SIGTERM') {
+  function stopServer(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
     return result;
   }
-  return { url, child, outputLines, stop };
+  return { url, child, outputLines, stopServer };
 }

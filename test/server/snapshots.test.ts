@@ -10,7 +10,7 @@ let client: TestClient;
 
 beforeAll(async () => {
   server = await startTestServer();
-  return server.stop;
+  return server.stopServer;
 });
 beforeEach(() => {
   client = new TestClient(server.url);
@@ -20,7 +20,7 @@ test('returns the uploaded bytes of a snapshot that spans several chunks', async
   const ciphertext = randomBytes(3_000_001);
   await client.appendSnapshot(ciphertext);
 
-  const response = await client.get('/backup/latest');
+  const response = await client.sendGet('/backup/latest');
 
   expect(ciphertext.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
 });
@@ -28,7 +28,7 @@ test('returns the uploaded bytes of a snapshot that spans several chunks', async
 test('describes the latest snapshot in its headers', async () => {
   const snapshot = await client.appendSnapshot('first');
 
-  const response = await client.get('/backup/latest');
+  const response = await client.sendGet('/backup/latest');
 
   expect(Object.fromEntries(response.headers)).toMatchObject({
     'snapshot-revision': String(snapshot.revision),
@@ -39,7 +39,7 @@ test('describes the latest snapshot in its headers', async () => {
 });
 
 test('answers snapshot_not_found for a token without a backup', async () => {
-  expect(await readResult(client.get('/backup/latest'))).toMatchObject({
+  expect(await readResult(client.sendGet('/backup/latest'))).toMatchObject({
     status: 404,
     body: { code: 'snapshot_not_found' },
   });

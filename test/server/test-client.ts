@@ -15,7 +15,7 @@ export class TestClient {
     readonly token = randomBytes(32).toString('hex'),
   ) {}
 
-  get(path: string, query: Record<string, string> = {}): Promise<Response> {
+  sendGet(path: string, query: Record<string, string> = {}): Promise<Response> {
     return fetch(`${this.baseUrl}${path}?${new URLSearchParams(query)}`, { headers: this.getHeaders() });
   }
 
@@ -28,16 +28,16 @@ export class TestClient {
   }
 
   async getText(path: string): Promise<string> {
-    return (await this.get(path)).text();
+    return (await this.sendGet(path)).text();
   }
 
   geocode(text: string) {
-    return readResult(this.get('/geocode', { q: text }));
+    return readResult(this.sendGet('/geocode', { q: text }));
   }
 
   getDriveTime(from: Coordinate, to: Coordinate) {
     return readResult(
-      this.get('/drive-time', { from: `${from.lat},${from.lng}`, to: `${to.lat},${to.lng}` }),
+      this.sendGet('/drive-time', { from: `${from.lat},${from.lng}`, to: `${to.lat},${to.lng}` }),
     );
   }
 
@@ -61,11 +61,11 @@ export class TestClient {
   }
 
   async listSnapshots(): Promise<SnapshotDescription[]> {
-    return (await (await this.get('/backup/snapshots')).json()).snapshots;
+    return (await (await this.sendGet('/backup/snapshots')).json()).snapshots;
   }
 
   async listPhotos(): Promise<{ id: string; sizeBytes: number }[]> {
-    return (await (await this.get('/backup/photos')).json()).photos;
+    return (await (await this.sendGet('/backup/photos')).json()).photos;
   }
 
   /** Sends the headers of a snapshot upload, chunked without `sizeBytes`. The caller writes the body to `request`. */

@@ -9,7 +9,7 @@ export interface TestServer {
   url: string;
   databaseUrl: string;
   logLines: string[];
-  stop(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 /** Starts the real server on a loopback port. Stopping it leaves the database at `databaseUrl`. */
@@ -29,20 +29,20 @@ export async function startServerInstance(
   await registerApi(app, { settings });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     app.server.closeAllConnections();
     await app.close();
   }
-  return { url, databaseUrl, logLines, stop };
+  return { url, databaseUrl, logLines, stopServer };
 }
 
 /** Starts the real server on a loopback port with a database of its own, which `stop` drops. */
 export async function startTestServer(overrides: Partial<Settings> = {}): Promise<TestServer> {
   const server = await startServerInstance(await createTestDatabase(), overrides);
 
-  async function stop(): Promise<void> {
-    await server.stop();
+  async function stopServer(): Promise<void> {
+    await server.stopServer();
     await dropDatabase(server.databaseUrl);
   }
-  return { ...server, stop };
+  return { ...server, stopServer };
 }

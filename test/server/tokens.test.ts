@@ -11,7 +11,7 @@ let server: TestServer;
 
 beforeAll(async () => {
   server = await startTestServer();
-  return server.stop;
+  return server.stopServer;
 });
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
 });
 
 test.each(['a'.repeat(63), 'a'.repeat(65), 'g'.repeat(64)])('refuses the token %s', async (token) => {
-  expect((await new TestClient(server.url, token).get('/backup/snapshots')).status).toBe(401);
+  expect((await new TestClient(server.url, token).sendGet('/backup/snapshots')).status).toBe(401);
 });
 
 describe('another token', () => {
@@ -60,7 +60,7 @@ describe('another token', () => {
   test('cannot read the backup', async () => {
     const paths = ['/backup/latest', `/backup/snapshots/${revision}`, PHOTO_PATH];
 
-    const responses = await Promise.all(paths.map((path) => other.get(path)));
+    const responses = await Promise.all(paths.map((path) => other.sendGet(path)));
 
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 404]);
   });

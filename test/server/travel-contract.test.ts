@@ -13,7 +13,7 @@ let context: TestContext;
 
 beforeAll(async () => {
   server = await startRegionServer();
-  return server.stop;
+  return server.stopServer;
 });
 
 beforeEach(async () => {

@@ -12,12 +12,12 @@ const openMeteo = new OpenMeteoMock();
 let server: TestServer;
 
 function getWeather(overrides: Partial<typeof SHOW> = {}, { url } = server) {
-  return readResult(new TestClient(url).get('/weather', { ...SHOW, ...overrides }));
+  return readResult(new TestClient(url).sendGet('/weather', { ...SHOW, ...overrides }));
 }
 
 beforeAll(async () => {
-  server = await startTestServer({ FORECAST_URL: await openMeteo.start() });
-  return () => Promise.all([server.stop(), openMeteo.stop()]);
+  server = await startTestServer({ FORECAST_URL: await openMeteo.startServer() });
+  return () => Promise.all([server.stopServer(), openMeteo.stopServer()]);
 });
 beforeEach(async () => {
   vi.setSystemTime(NOW);
@@ -99,7 +99,7 @@ test('does not cache a failure', async () => {
 
 test('answers forecast_unavailable without FORECAST_URL', async () => {
   const instance = await startServerInstance(server.databaseUrl);
-  onTestFinished(instance.stop);
+  onTestFinished(instance.stopServer);
 
   expect(await getWeather({}, instance)).toMatchObject({
     status: 503,
