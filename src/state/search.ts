@@ -2,7 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import type { SearchGroupId } from '@/lib/search/results';
 import { containsAmount, type SearchTerm } from '@/lib/search/terms';
-import { addRecentSearch, clearRecentSearches, listRecentSearches } from '@/services/search/recent-searches';
+import {
+  saveRecentSearch,
+  deleteRecentSearches,
+  listRecentSearches,
+} from '@/services/search/recent-searches';
 import { listGroupResults, searchRecords } from '@/services/search/search';
 
 import { useAction } from './actions';
@@ -30,11 +34,11 @@ export function useRecentSearches() {
   const { data: queries = [] } = useServiceQuery(RECENT_SEARCHES_KEY, listRecentSearches);
 
   const [addQuery] = useAction(async (context, query: string) => {
-    await addRecentSearch(context, query);
+    await saveRecentSearch(context, query);
     await queryClient.invalidateQueries({ queryKey: RECENT_SEARCHES_KEY });
   });
   const [clearQueries] = useAction(async (context) => {
-    await clearRecentSearches(context);
+    await deleteRecentSearches(context);
     await queryClient.invalidateQueries({ queryKey: RECENT_SEARCHES_KEY });
   });
   return {

@@ -10,7 +10,7 @@ export async function listRecentSearches({ ports }: ServiceContext): Promise<str
   return JSON.parse((await ports.preferences.getItem(STORAGE_KEY)) ?? '[]');
 }
 
-export async function addRecentSearch(context: ServiceContext, query: string) {
+export async function saveRecentSearch(context: ServiceContext, query: string) {
   const otherQueries = (await listRecentSearches(context)).filter(
     (other) => normalizeText(other) !== normalizeText(query),
   );
@@ -18,6 +18,6 @@ export async function addRecentSearch(context: ServiceContext, query: string) {
   await context.ports.preferences.setItem(STORAGE_KEY, JSON.stringify(queries));
 }
 
-export function clearRecentSearches({ ports }: ServiceContext) {
+export function deleteRecentSearches({ ports }: ServiceContext) {
   return ports.preferences.removeItem(STORAGE_KEY);
 }

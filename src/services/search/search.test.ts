@@ -8,7 +8,7 @@ import { addSetlist, addSong } from '@test/setlist-factories';
 import { createTestContext, type TestContext } from '@test/test-context';
 
 import { saveContact } from '../contacts';
-import { addRecentSearch, listRecentSearches } from './recent-searches';
+import { saveRecentSearch, listRecentSearches } from './recent-searches';
 import { listGroupResults, searchRecords } from './search';
 
 let context: TestContext;
@@ -200,7 +200,7 @@ describe('highlights', () => {
 });
 
 test('a repeated search moves to the front of the recent ones', async () => {
-  for (const query of ['Misty', 'Salem', 'misty ']) await addRecentSearch(context, query);
+  for (const query of ['Misty', 'Salem', 'misty ']) await saveRecentSearch(context, query);
 
   expect(await listRecentSearches(context)).toEqual(['misty', 'Salem']);
 });
