@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { OpenCut } from '@/lib/books/open-cuts';
 
@@ -8,7 +8,13 @@ import { bookings, cuts } from './schema/bookings';
 import { bookingPayments, cutPayments } from './schema/money';
 import { people } from './schema/people';
 
-const receivedCents = sql`(select coalesce(sum(${bookingPayments.amountCents}), 0) from ${bookingPayments} where ${bookingPayments.bookingId} = ${bookings.id})`;
+/** Sums `amountCents` over the payments of the query's row of `bookings`. */
+export function sumPayments(amountCents: SQLWrapper) {
+  return sql<number>`(select coalesce(sum(${amountCents}), 0) from ${bookingPayments}
+    where ${bookingPayments.bookingId} = ${bookings.id})`;
+}
+
+const receivedCents = sumPayments(bookingPayments.amountCents);
 const cutBalanceCents = sql<number>`${cuts.amountCents} - (select coalesce(sum(${cutPayments.amountCents}), 0) from ${cutPayments} where ${cutPayments.cutId} = ${cuts.id})`;
 
 /** The SQL form of `hasBookingStarted`. */

@@ -1,9 +1,10 @@
-import { and, eq, gt, gte, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Booking } from '@/lib/booking';
 import type { CalendarDate, DateRange } from '@/lib/calendar-date';
 
 import { matchIds } from './match-ids';
+import { matchPeriod } from './match-period';
 import { bookings } from './schema/bookings';
 
 /** A condition on the `bookings` table alone. Undefined matches every booking. */
@@ -21,8 +22,8 @@ export function matchVenue(venueId: string): BookingCondition {
   return eq(bookings.venueId, venueId);
 }
 
-export function matchDateRange({ startDate, endDate }: DateRange): BookingCondition {
-  return and(gte(bookings.date, startDate), lte(bookings.date, endDate));
+export function matchDateRange(range: DateRange): BookingCondition {
+  return matchPeriod(bookings, range);
 }
 
 export function matchDatedBy(latestDate: CalendarDate): BookingCondition {

@@ -1,9 +1,10 @@
-import { and, between, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { DateRange } from '@/lib/calendar-date';
 import { type ContractorTotals, PROCESSOR_METHODS } from '@/lib/taxes/contractors';
 
 import type { Db } from './database';
+import { matchPeriod } from './match-period';
 import { personColumns } from './people';
 import { cuts } from './schema/bookings';
 import { cutPayments, moneyEntries } from './schema/money';
@@ -18,7 +19,7 @@ export function selectContractorTotals(db: Db, range: DateRange): Promise<Contra
     .from(cutPayments)
     .innerJoin(cuts, eq(cuts.id, cutPayments.cutId))
     .innerJoin(people, eq(people.id, cuts.personId))
-    .where(between(cutPayments.date, range.startDate, range.endDate))
+    .where(matchPeriod(cutPayments, range))
     .groupBy(people.id)
     .having(ne(paidCents, 0))
     .orderBy(desc(paidCents), people.searchText);
@@ -28,11 +29,6 @@ export async function sumExpenseLaborCents(db: Db, range: DateRange): Promise<nu
   const [row] = await db
     .select({ amountCents: sql<number | null>`sum(${moneyEntries.amountCents})` })
     .from(moneyEntries)
-    .where(
-      and(
-        between(moneyEntries.date, range.startDate, range.endDate),
-        eq(moneyEntries.category, 'contractLabor'),
-      ),
-    );
+    .where(and(matchPeriod(moneyEntries, range), eq(moneyEntries.category, 'contractLabor')));
   return row?.amountCents ?? 0;
 }

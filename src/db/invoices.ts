@@ -1,22 +1,10 @@
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  inArray,
-  isNull,
-  lt,
-  ne,
-  or,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, lt, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { splitIntoChunks } from '@/lib/collections';
 import type { Invoice, InvoiceDetail } from '@/lib/invoices/invoice';
 import type { Page } from '@/lib/page';
 
+import { sumPayments } from './balances';
 import { matchNotCancelled } from './booking-conditions';
 import type { Db } from './database';
 import { buildJsonObject, defineJsonSelection, readRecords } from './json-select';
@@ -29,11 +17,6 @@ import { ROWS_PER_STATEMENT, upsertRows } from './upsert';
 
 /** A condition on `invoices` joined with `bookings`. Undefined matches every invoice. */
 export type InvoiceCondition = SQL | undefined;
-
-function sumPayments(amountCents: SQLWrapper) {
-  return sql<number>`(select coalesce(sum(${amountCents}), 0) from ${bookingPayments}
-    where ${bookingPayments.bookingId} = ${invoices.bookingId})`;
-}
 
 const receivedCents = sumPayments(bookingPayments.amountCents);
 const grossReceivedCents = sumPayments(sql`max(${bookingPayments.amountCents}, 0)`);

@@ -1,5 +1,4 @@
-import { and, between, count, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, count, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 
 import { type DateRange, getYear, getYearRange } from '@/lib/calendar-date';
 import { buildMoneyEntry, EXPENSE_CATEGORIES, MONEY_ENTRY_KINDS } from '@/lib/money-entry';
@@ -14,6 +13,7 @@ import type { TaxItem } from '@/lib/taxes/schedule-c';
 
 import type { Db } from './database';
 import { matchIds } from './match-ids';
+import { matchPeriod } from './match-period';
 import { moneyEntryColumns } from './money-entries';
 import { bookings, cuts } from './schema/bookings';
 import { bookingPayments, cutPayments, moneyEntries } from './schema/money';
@@ -21,10 +21,6 @@ import { people } from './schema/people';
 import { venues } from './schema/venues';
 
 const entryYear = sql`substr(${moneyEntries.date}, 1, 4)`.mapWith(Number);
-
-function matchPeriod(table: { date: SQLiteColumn }, range: DateRange) {
-  return between(table.date, range.startDate, range.endDate);
-}
 
 function matchTypedEntries(range: DateRange) {
   return and(matchPeriod(moneyEntries, range), eq(moneyEntries.isAutomatic, false));

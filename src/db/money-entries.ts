@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, getTableColumns, gt, inArray, lte, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gt, inArray, lte, or, sql } from 'drizzle-orm';
 
 import { type CalendarDate, type DateRange, getMonthRange } from '@/lib/calendar-date';
 import {
@@ -13,6 +13,7 @@ import type { Page } from '@/lib/page';
 import type { Db } from './database';
 import { buildJsonObject, defineJsonSelection, readRecords } from './json-select';
 import { matchIds } from './match-ids';
+import { matchPeriod } from './match-period';
 import { bookings } from './schema/bookings';
 import { moneyEntries } from './schema/money';
 import { venues } from './schema/venues';
@@ -21,20 +22,26 @@ import { upsertRows } from './upsert';
 
 export const moneyEntryColumns = omitSearchText(getTableColumns(moneyEntries));
 
+/** Adds the name of the entry's gig. The query must left-join `bookings` and `venues`. */
+export const linkedEntryColumns = {
+  ...moneyEntryColumns,
+  bookingName: sql<string | null>`coalesce(nullif(${bookings.title}, ''), ${venues.name})`,
+};
+
 const entrySelection = defineJsonSelection(buildJsonObject(moneyEntryColumns));
 
 export async function selectMoneyEntry(db: Db, id: string): Promise<MoneyEntry | null> {
   return (await db.select(moneyEntryColumns).from(moneyEntries).where(eq(moneyEntries.id, id)).get()) ?? null;
 }
 
-function matchEntryDates({ startDate, endDate }: DateRange) {
-  return between(moneyEntries.date, startDate, endDate);
-}
-
 /** Oldest first. */
 export function selectEntriesInRange(db: Db, range: DateRange): Promise<MoneyEntry[]> {
   return readRecords(
-    db.select(entrySelection).from(moneyEntries).where(matchEntryDates(range)).orderBy(moneyEntries.date),
+    db
+      .select(entrySelection)
+      .from(moneyEntries)
+      .where(matchPeriod(moneyEntries, range))
+      .orderBy(moneyEntries.date),
   );
 }
 
@@ -51,10 +58,7 @@ export async function sumUpcomingCommission(db: Db, today: CalendarDate) {
 /** Newest first. The commission of gigs after `today` would fill the top, so only its own category lists it. */
 export function selectEntryPage(db: Db, filter: EntryFilter, today: CalendarDate, page: Page) {
   return db
-    .select({
-      ...moneyEntryColumns,
-      bookingName: sql<string | null>`coalesce(nullif(${bookings.title}, ''), ${venues.name})`,
-    })
+    .select(linkedEntryColumns)
     .from(moneyEntries)
     .leftJoin(bookings, eq(bookings.id, moneyEntries.bookingId))
     .leftJoin(venues, eq(venues.id, bookings.venueId))
@@ -65,7 +69,7 @@ export function selectEntryPage(db: Db, filter: EntryFilter, today: CalendarDate
           : or(eq(moneyEntries.isAutomatic, false), lte(moneyEntries.date, today)),
         filter.kind ? eq(moneyEntries.kind, filter.kind) : undefined,
         filter.category ? eq(moneyEntries.category, filter.category) : undefined,
-        filter.month ? matchEntryDates(getMonthRange(filter.month)) : undefined,
+        filter.month ? matchPeriod(moneyEntries, getMonthRange(filter.month)) : undefined,
       ),
     )
     .orderBy(desc(moneyEntries.date))

@@ -1,4 +1,4 @@
-import { and, between, desc, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { PersonAmount } from '@/lib/books/open-cuts';
 import type { DateRange } from '@/lib/calendar-date';
@@ -6,6 +6,7 @@ import type { BookingPayment, CutPayment, PaymentMethod } from '@/lib/payment';
 
 import type { Db } from './database';
 import { matchIds } from './match-ids';
+import { matchPeriod } from './match-period';
 import { bookings, cuts } from './schema/bookings';
 import { bookingPayments, cutPayments } from './schema/money';
 import { people } from './schema/people';
@@ -38,12 +39,7 @@ export function selectPersonPayments(
     .from(cutPayments)
     .innerJoin(cuts, eq(cuts.id, cutPayments.cutId))
     .innerJoin(people, eq(people.id, cuts.personId))
-    .where(
-      and(
-        range && between(cutPayments.date, range.startDate, range.endDate),
-        personId ? eq(cuts.personId, personId) : undefined,
-      ),
-    );
+    .where(and(range && matchPeriod(cutPayments, range), personId ? eq(cuts.personId, personId) : undefined));
 }
 
 export async function upsertBookingPayments(db: Db, records: BookingPayment[]) {

@@ -1,9 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { buildJsonObject, defineJsonSelection, readRecords } from './json-select';
 import { matchIds } from './match-ids';
-import { moneyEntryColumns } from './money-entries';
+import { linkedEntryColumns } from './money-entries';
 import { bookings } from './schema/bookings';
 import { moneyEntries } from './schema/money';
 import { people } from './schema/people';
@@ -24,12 +24,7 @@ const contactSelection = defineJsonSelection(
   }),
 );
 
-const entrySelection = defineJsonSelection(
-  buildJsonObject({
-    ...moneyEntryColumns,
-    bookingName: sql<string | null>`coalesce(nullif(${bookings.title}, ''), ${venues.name})`,
-  }),
-);
+const entrySelection = defineJsonSelection(buildJsonObject(linkedEntryColumns));
 
 export function selectVenuesByIds(db: Db, ids: string[]) {
   return readRecords(db.select(venueSelection).from(venues).where(matchIds(venues.id, ids)));
