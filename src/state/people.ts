@@ -23,6 +23,11 @@ export function openNewBandForm(onCreated: (band: Band) => void) {
   router.push({ pathname: '/bands/form', params: { resultKey: bandResults.registerReceiver(onCreated) } });
 }
 
+/** Opens the band `id`, or a new band. */
+export function openBandForm(id?: string) {
+  router.push({ pathname: '/bands/form', params: { id } });
+}
+
 export function openPerson(id: string) {
   router.push({ pathname: '/people/[id]', params: { id } });
 }

@@ -1,17 +1,11 @@
-import { router } from 'expo-router';
-
 import { describeUserShare } from '@/lib/band';
 import { formatList, joinParts } from '@/lib/text';
-import { useBands } from '@/state/people';
+import { openBandForm, useBands } from '@/state/people';
 
 import { ListRow } from '../ListRow';
 import { QueryContent } from '../QueryContent';
 import { RowGroup } from '../RowGroup';
 import { SectionHeader } from '../SectionHeader';
-
-function openBandForm(id?: string) {
-  router.push({ pathname: '/bands/form', params: { id } });
-}
 
 export function BandList() {
   return (

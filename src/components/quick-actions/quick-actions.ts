@@ -7,6 +7,7 @@ import { assertFeature } from '@/services/access';
 import type { ServiceContext } from '@/services/context';
 import { updateSettings } from '@/services/settings';
 import { openBookingPicker } from '@/state/bookings';
+import { openInvoiceForm } from '@/state/invoices';
 import { openNewEntryForm } from '@/state/money-entries';
 import { openFormWithinLimit } from '@/state/tier';
 import { openVenuePicker } from '@/state/venues';
@@ -39,10 +40,6 @@ function defineEntryAction(label: string, kind: MoneyEntryKind): QuickAction {
 
 function openOutreachForm({ id }: { id: string }) {
   router.push({ pathname: '/venues/outreach-form', params: { venueId: id } });
-}
-
-function openInvoiceForm({ id }: { id: string }) {
-  router.push({ pathname: '/invoices/form', params: { bookingId: id } });
 }
 
 export const QUICK_ACTIONS: Record<QuickActionId, QuickAction> = {
@@ -93,8 +90,8 @@ export const QUICK_ACTIONS: Record<QuickActionId, QuickAction> = {
     color: 'income',
     runAction(context, { bookingId }) {
       assertFeature(context, 'invoices');
-      if (bookingId) openInvoiceForm({ id: bookingId });
-      else openBookingPicker(openInvoiceForm);
+      if (bookingId) openInvoiceForm(bookingId);
+      else openBookingPicker((booking) => openInvoiceForm(booking.id));
     },
   },
   search: { label: 'Search', icon: 'search', color: 'person', runAction: () => router.push('/search') },

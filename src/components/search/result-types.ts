@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
-
 import type { SearchResultType } from '@/lib/search/results';
 import { openBooking } from '@/state/bookings';
 import { openInvoice } from '@/state/invoices';
 import { openEntryForm } from '@/state/money-entries';
-import { openPerson } from '@/state/people';
+import { openBandForm, openPerson } from '@/state/people';
 import { openSetlist } from '@/state/setlists';
 import { openSong } from '@/state/songs';
 import { openVenue } from '@/state/venues';
@@ -17,10 +15,6 @@ interface ResultType {
   icon: IconName;
   color: ColorName;
   openRecord: (id: string) => void;
-}
-
-function openBandForm(id: string) {
-  router.push({ pathname: '/bands/form', params: { id } });
 }
 
 export const RESULT_TYPES: Record<SearchResultType, ResultType> = {
